@@ -1,0 +1,63 @@
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface NetworkService {
+  /** Calls `listener` with the current connectivity, then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface ClockService {
+  /** Returns the device time. Date arithmetic uses `selectToday`, which clamps it to the pack. */
+  getNow(): Date;
+}
+
+export interface ShareService {
+  shareText(text: string): Promise<void>;
+}
+
+export interface BrowserService {
+  openUrl(url: string): Promise<void>;
+}
+
+export interface HapticsService {
+  playSelection(): void;
+  playImpact(): void;
+  playSuccess(): void;
+}
+
+/** Dates are `YYYY-MM-DD` strings. */
+export interface DatePickerProps {
+  label: string;
+  value: string;
+  minimumDate: string;
+  maximumDate: string;
+  onConfirm: (date: string) => void;
+  onCancel: () => void;
+}
+
+export interface AppConfiguration {
+  apiUrl: string;
+  appVersion: string;
+  feedbackUrl: string | null;
+}
+
+/** Everything that touches the device or the network. The entry point passes it to `<App>`. */
+export interface Services {
+  configuration: AppConfiguration;
+  storage: KeyValueStorage;
+  network: NetworkService;
+  clock: ClockService;
+  share: ShareService;
+  browser: BrowserService;
+  haptics: HapticsService;
+  /** Mounted while the user picks a date. */
+  DatePicker: React.ComponentType<DatePickerProps>;
+}
