@@ -1,0 +1,64 @@
+const path = require('node:path');
+
+// Lusaka is ahead of UTC, so a date that passes through UTC lands on the wrong day and fails a test.
+process.env.TZ = 'Africa/Lusaka';
+
+const MOBILE_DIRECTORY = path.join(__dirname, 'mobile');
+
+/** Name prefixes of the packages that ship ES modules, JSX or Flow and need Babel. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@jsamr',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'd3-',
+  'expo',
+  'github-slugger',
+  'immer',
+  'internmap',
+  'marked',
+  'nanoid',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** Runs the component tests (*.test.tsx) under the jest-expo preset of `platform`. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    rootDir: MOBILE_DIRECTORY,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  };
+}
+
+/** Runs the tests that import no React Native module (*.test.ts) once, in plain Node. */
+const logicProject = {
+  displayName: 'logic',
+  roots: ['<rootDir>/mobile', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts'],
+  transform: {
+    '\\.m?[jt]sx?$': ['babel-jest', { configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js') }],
+  },
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  projects: [logicProject, createPlatformProject('android'), createPlatformProject('ios')],
+  // The first render of a suite includes the lazy Babel transform of React Native.
+  testTimeout: 120_000,
+};
