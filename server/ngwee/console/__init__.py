@@ -1,0 +1,1 @@
+"""The operator console: shared layout, access control and the dashboard."""

@@ -1,0 +1,1 @@
+"""Crash diagnostics sent by the app."""

@@ -1,0 +1,1 @@
+"""Photos of tariff notices, attached to rate tables."""

@@ -1,0 +1,56 @@
+"""The application factory."""
+
+import os
+from pathlib import Path
+
+from flask import Flask
+from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from ngwee import health
+from ngwee.audiences import ConsoleSessionInterface, add_response_headers
+from ngwee.crash_reports import api as crash_reports_api
+from ngwee.errors import ApiErrorSchema, register_error_handlers
+from ngwee.extensions import csrf, db, limiter, mail, migrate
+from ngwee.feed import init_feed_cache
+from ngwee.rate_packs import api as rate_packs_api
+from ngwee.settings import Settings, build_flask_config, load_settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
+
+
+class FeedApi(Api):
+    ERROR_SCHEMA = ApiErrorSchema
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    """Create the application. Without `settings`, read production settings from the environment."""
+    settings = settings or load_settings(os.environ)
+    app = Flask("ngwee", static_url_path="/console/static")
+    app.config.update(build_flask_config(settings))
+    app.session_interface = ConsoleSessionInterface()
+    app.after_request(add_response_headers)
+
+    _init_extensions(app)
+    _register_api(app)
+    register_error_handlers(app)
+
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def _init_extensions(app: Flask) -> None:
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    mail.init_app(app)
+    csrf.init_app(app)
+    limiter.init_app(app)
+    init_feed_cache(app)
+
+
+def _register_api(app: Flask) -> None:
+    api = app.extensions["feed_api"] = FeedApi(app)
+    api.register_blueprint(health.blueprint)
+    api.register_blueprint(rate_packs_api.blueprint)
+    api.register_blueprint(crash_reports_api.blueprint)

@@ -1,0 +1,1 @@
+"""Operator accounts, sessions and password reset."""

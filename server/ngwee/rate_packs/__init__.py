@@ -1,0 +1,1 @@
+"""Rate packs: validation, drafts, publication and the feed endpoint."""

@@ -1,0 +1,58 @@
+from datetime import UTC, datetime
+
+import flask_migrate
+import pytest
+import time_machine
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import text
+
+from ngwee import create_app
+from ngwee.extensions import Base, db, limiter
+from tests.databases import build_test_settings, create_temporary_database
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def migrated_app(database_url):
+    app = create_app(build_test_settings(database_url))
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture
+def app(migrated_app):
+    """The application, with empty tables and reset rate limits. No context is pushed."""
+    with migrated_app.app_context():
+        table_names = ", ".join(Base.metadata.tables)
+        db.session.execute(text(f"TRUNCATE {table_names} RESTART IDENTITY"))
+        db.session.commit()
+        limiter.reset()
+    return migrated_app
+
+
+@pytest.fixture
+def app_context(app):
+    """An application context, for tests that call functions and send no console requests."""
+    with app.app_context():
+        yield
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def clock():
+    """Fixes the time at 10:00 on 2027-01-11 in Lusaka. Advance it with `clock.shift`."""
+    with time_machine.travel(datetime(2027, 1, 11, 8, tzinfo=UTC), tick=False) as traveller:
+        yield traveller
