@@ -1,0 +1,58 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { createStylesHook } from './theme';
+import { RADII, SPACING } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface CardProps extends ViewProps {
+  /** `primary` is the tinted result card. */
+  tone?: 'surface' | 'primary';
+}
+
+export function Card({ tone = 'surface', style, ...viewProps }: CardProps): ReactElement {
+  const styles = useStyles();
+  return <View {...viewProps} style={[styles.card, tone === 'primary' && styles.primary, style]} />;
+}
+
+export function TouchableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
+  const styles = useStyles();
+  return <Touchable {...touchableProps} style={[styles.card, style]} />;
+}
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.divider, style]} />;
+}
+
+/** A card of rows, such as `ListRow`s, with a divider between consecutive children. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.list}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  primary: {
+    padding: SPACING.xl,
+    borderWidth: 0,
+    backgroundColor: colors.primaryContainer,
+  },
+  list: { paddingVertical: SPACING.xs },
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,186 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  type ViewStyle,
+  type StyleProp,
+} from 'react-native';
+
+import { IconButton } from './Button';
+import { Field, type FieldProps, useFieldStyles } from './Field';
+import { Icon } from './Icon';
+import { useContentWidth } from './layout';
+import { Text } from './Text';
+import { estimateTextWidth } from './text-metrics';
+import { useTheme } from './theme';
+import { FONT_FAMILIES, MIN_TOUCH_TARGET, OPACITY, SPACING, TYPOGRAPHY } from './tokens';
+
+const MAX_INPUT_FONT_SCALE = 1.6;
+const MIN_INPUT_FONT_SIZE = 16;
+
+interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  leading?: ReactElement | false;
+  trailing?: ReactElement | false;
+  boxStyle?: StyleProp<ViewStyle>;
+}
+
+/** A text input in a bordered box that shows focus. A press anywhere in the box focuses it. */
+function InputBox({
+  ref,
+  leading,
+  trailing,
+  boxStyle,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const fieldStyles = useFieldStyles();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[
+        fieldStyles.box,
+        isFocused && fieldStyles.focusedBox,
+        inputProps.editable === false && styles.disabled,
+        boxStyle,
+      ]}
+    >
+      {leading}
+      <TextInput
+        ref={inputRef}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, { color: colors.text }, style]}
+      />
+      {trailing}
+    </Pressable>
+  );
+}
+
+function Affix({ text }: { text: string }): ReactElement {
+  return (
+    <Text aria-hidden variant="header" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      {text}
+    </Text>
+  );
+}
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** Drawn before the text, such as "K". */
+  prefix?: string;
+  /** Drawn after the text, such as "%" or "months". */
+  suffix?: string;
+  /** `amount` is large and tabular; `text` is for free text such as a label. */
+  variant?: 'amount' | 'text';
+}
+
+export function TextField({
+  label,
+  help,
+  error,
+  style,
+  prefix,
+  suffix,
+  variant = 'amount',
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const { fontScale } = useWindowDimensions();
+  const availableWidth = useContentWidth() - 2 * SPACING.xxl;
+  const textWidth = estimateTextWidth(`${prefix ?? ''} ${inputProps.value ?? ''}${suffix ?? ''}`);
+  const fittedSize = availableWidth / textWidth / Math.min(fontScale, MAX_INPUT_FONT_SCALE);
+  const fontSize = Math.floor(
+    Math.min(TYPOGRAPHY.input.fontSize, Math.max(fittedSize, MIN_INPUT_FONT_SIZE / fontScale)),
+  );
+  return (
+    <Field label={label} help={help} error={error} style={style}>
+      <InputBox
+        aria-label={label}
+        accessibilityHint={error ?? help ?? suffix}
+        {...inputProps}
+        leading={prefix !== undefined && <Affix text={prefix} />}
+        trailing={suffix !== undefined && <Affix text={suffix} />}
+        boxStyle={error !== undefined && fieldStyles.invalidBox}
+        style={variant === 'amount' ? [styles.amount, { fontSize }] : styles.text}
+      />
+    </Field>
+  );
+}
+
+interface SearchFieldProps {
+  label: string;
+  clearLabel: string;
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onFocus?: () => void;
+}
+
+const MAX_QUERY_LENGTH = 80;
+
+export function SearchField({ label, clearLabel, ...inputProps }: SearchFieldProps): ReactElement {
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_QUERY_LENGTH}
+      {...inputProps}
+      leading={<Icon name="search" />}
+      trailing={
+        inputProps.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            iconSize={20}
+            color="textSecondary"
+            label={clearLabel}
+            onPress={() => inputProps.onChangeText('')}
+            style={styles.clearButton}
+          />
+        )
+      }
+      style={styles.text}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box draws the focus ring. No lineHeight: it misplaces the text of an iOS input.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  amount: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
+  text: { fontFamily: FONT_FAMILIES.regular, fontSize: TYPOGRAPHY.reading.fontSize },
+  disabled: { opacity: OPACITY.disabled },
+  clearButton: { marginRight: -SPACING.md },
+});
