@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from './font-scale';
 import { useContentWidth } from './layout';
 import { Text, type TextProps } from './Text';
 import { estimateLongestWordWidth, fitFontSize } from './text-metrics';
@@ -41,7 +42,7 @@ export function HeadlineAmount({
   style,
   ...textProps
 }: HeadlineAmountProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const estimatedWidth = useContentWidth() - CARD_HORIZONTAL_PADDING;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const preferredSize = TYPOGRAPHY[variant].fontSize * Math.min(fontScale, MAX_HEADLINE_FONT_SCALE);

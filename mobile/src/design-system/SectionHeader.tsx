@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { SPACING } from './tokens';
+import { MIN_TOUCH_TARGET, SPACING, TYPOGRAPHY } from './tokens';
+
+const TARGET_OVERHANG = (MIN_TOUCH_TARGET - TYPOGRAPHY.section.lineHeight) / 2;
 
 interface SectionHeaderProps {
   title: string;
@@ -33,6 +35,14 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.sm },
+  // The row is as tall as a touch target, with or without `trailing`; the margins take that back.
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.sm - TARGET_OVERHANG,
+    marginBottom: -SPACING.md,
+  },
   title: { flex: 1 },
 });

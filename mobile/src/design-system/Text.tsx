@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type StyleProp,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 
+import { useFontScale } from './font-scale';
 import { useTheme } from './theme';
 import { type ColorName, type TextVariant, TYPOGRAPHY } from './tokens';
 
@@ -23,17 +30,31 @@ export function Text({
   variant = 'body',
   color = 'text',
   isTabular = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
+  const baseStyle = [
+    variantStyles[variant],
+    isTabular && styles.tabular,
+    { color: colors[color] },
+    style,
+  ];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
-      style={[variantStyles[variant], isTabular && styles.tabular, { color: colors[color] }, style]}
+      allowFontScaling={false}
+      style={allowFontScaling && fontScale !== 1 ? scaleTextStyle(baseStyle, fontScale) : baseStyle}
     />
   );
+}
+
+function scaleTextStyle(style: StyleProp<TextStyle>, fontScale: number): StyleProp<TextStyle> {
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize * fontScale, lineHeight: lineHeight * fontScale }];
 }
 
 const variantStyles = StyleSheet.create({ ...TYPOGRAPHY });

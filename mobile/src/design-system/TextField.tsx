@@ -4,13 +4,13 @@ import {
   StyleSheet,
   TextInput,
   type TextInputProps,
-  useWindowDimensions,
   type ViewStyle,
   type StyleProp,
 } from 'react-native';
 
 import { IconButton } from './Button';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { useFontScale } from './font-scale';
 import { Icon } from './Icon';
 import { useContentWidth } from './layout';
 import { Text } from './Text';
@@ -20,6 +20,10 @@ import { FONT_FAMILIES, MIN_TOUCH_TARGET, OPACITY, SPACING, TYPOGRAPHY } from '.
 
 const MAX_INPUT_FONT_SCALE = 1.6;
 const MIN_INPUT_FONT_SIZE = 16;
+
+function useInputFontScale(): number {
+  return Math.min(useFontScale(), MAX_INPUT_FONT_SCALE);
+}
 
 interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -41,6 +45,7 @@ function InputBox({
 }: InputBoxProps): ReactElement {
   const { colors, scheme } = useTheme();
   const fieldStyles = useFieldStyles();
+  const fontSize = TYPOGRAPHY.reading.fontSize * useInputFontScale();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
@@ -62,7 +67,7 @@ function InputBox({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+        allowFontScaling={false}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -72,7 +77,7 @@ function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { color: colors.text }, style]}
+        style={[styles.input, { color: colors.text, fontSize }, style]}
       />
       {trailing}
     </Pressable>
@@ -108,13 +113,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
-  const { fontScale } = useWindowDimensions();
   const availableWidth = useContentWidth() - 2 * SPACING.xxl;
   const textWidth = estimateTextWidth(`${prefix ?? ''} ${inputProps.value ?? ''}${suffix ?? ''}`);
-  const fittedSize = availableWidth / textWidth / Math.min(fontScale, MAX_INPUT_FONT_SCALE);
-  const fontSize = Math.floor(
-    Math.min(TYPOGRAPHY.input.fontSize, Math.max(fittedSize, MIN_INPUT_FONT_SIZE / fontScale)),
-  );
+  const preferredSize = TYPOGRAPHY.input.fontSize * useInputFontScale();
+  const fittedSize = Math.max(availableWidth / textWidth, MIN_INPUT_FONT_SIZE);
+  const fontSize = Math.floor(Math.min(preferredSize, fittedSize));
   return (
     <Field label={label} help={help} error={error} style={style}>
       <InputBox
@@ -124,7 +127,7 @@ export function TextField({
         leading={prefix !== undefined && <Affix text={prefix} />}
         trailing={suffix !== undefined && <Affix text={suffix} />}
         boxStyle={error !== undefined && fieldStyles.invalidBox}
-        style={variant === 'amount' ? [styles.amount, { fontSize }] : styles.text}
+        style={variant === 'amount' && [styles.amount, { fontSize }]}
       />
     </Field>
   );
@@ -164,7 +167,6 @@ export function SearchField({ label, clearLabel, ...inputProps }: SearchFieldPro
           />
         )
       }
-      style={styles.text}
     />
   );
 }
@@ -176,11 +178,11 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     padding: 0,
+    fontFamily: FONT_FAMILIES.regular,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   amount: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
-  text: { fontFamily: FONT_FAMILIES.regular, fontSize: TYPOGRAPHY.reading.fontSize },
   disabled: { opacity: OPACITY.disabled },
   clearButton: { marginRight: -SPACING.md },
 });

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useFontScale } from './font-scale';
 import { Icon } from './Icon';
 import { useContentWidth } from './layout';
 import { Text } from './Text';
@@ -83,7 +84,7 @@ const TOAST_CONFIG: ToastConfig = {
  */
 export function ToastHost({ isInModal = false }: { isInModal?: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const duration = useReducedMotion() ? 0 : DURATIONS_MS.transition;
   useEffect(
     () => () => {

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from './Amount';
+import { useFontScale } from './font-scale';
 import { Text } from './Text';
 import { type ColorName, SPACING } from './tokens';
 
@@ -14,7 +15,7 @@ interface WrappingRowProps {
 
 /** Lays `trailing` out beside `children`, or under them when they would get too little width. */
 export function WrappingRow({ children, trailing }: WrappingRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <View style={[styles.leading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>{children}</View>

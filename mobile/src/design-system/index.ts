@@ -4,6 +4,7 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, ListCard, TouchableCard } from './Card';
 export { EmptyState } from './EmptyState';
 export { Field, SelectField } from './Field';
+export { useFontScale } from './font-scale';
 export { FONT_SOURCES } from './fonts';
 export { Icon, type IconName, IconTile } from './Icon';
 export {
@@ -28,6 +29,7 @@ export { type Option, SegmentedControl } from './SegmentedControl';
 export { Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
+export { estimateLongestWordWidth } from './text-metrics';
 export { SearchField, TextField } from './TextField';
 export { createStylesHook, type ThemePreference, ThemeProvider, useTheme } from './theme';
 export { showToast, ToastHost } from './Toast';

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './font-scale';
 import { GUTTER, MAX_CONTENT_WIDTH } from './tokens';
 
 const NARROW_SCALED_WIDTH = 280;
@@ -12,7 +13,7 @@ export function useContentWidth(): number {
 
 /** Returns the content width divided by the font scale: the width that text has at scale 1. */
 export function useScaledContentWidth(): number {
-  return useContentWidth() / Math.max(useWindowDimensions().fontScale, 1);
+  return useContentWidth() / Math.max(useFontScale(), 1);
 }
 
 /** Returns true when enlarged text leaves no room for side-by-side content. */
