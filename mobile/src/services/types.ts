@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -33,6 +35,11 @@ export interface HapticsService {
   playSuccess(): void;
 }
 
+export interface UncaughtErrorService {
+  /** Calls `listener` with each error thrown outside rendering. A fatal error waits for it. */
+  subscribe(listener: (error: unknown) => Promise<void>): Unsubscribe;
+}
+
 /** Dates are `YYYY-MM-DD` strings. */
 export interface DatePickerProps {
   label: string;
@@ -54,10 +61,13 @@ export interface Services {
   configuration: AppConfiguration;
   storage: KeyValueStorage;
   network: NetworkService;
+  /** The transport that axios uses for feed requests. */
+  httpAdapter: 'xhr' | AxiosAdapter;
   clock: ClockService;
   share: ShareService;
   browser: BrowserService;
   haptics: HapticsService;
+  uncaughtErrors: UncaughtErrorService;
   /** Mounted while the user picks a date. */
   DatePicker: React.ComponentType<DatePickerProps>;
 }
