@@ -1,0 +1,3 @@
+import type { Tool } from '../engine/tool';
+
+export const LOANS_TOOLS: readonly Tool[] = [];

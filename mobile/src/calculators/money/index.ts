@@ -1,0 +1,3 @@
+import type { Tool } from '../engine/tool';
+
+export const MONEY_TOOLS: readonly Tool[] = [];

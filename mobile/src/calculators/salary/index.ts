@@ -1,0 +1,3 @@
+import type { Tool } from '../engine/tool';
+
+export const SALARY_TOOLS: readonly Tool[] = [];
