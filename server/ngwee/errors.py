@@ -1,4 +1,4 @@
-"""The API's JSON error shape."""
+"""Error handlers: one JSON shape for the API, and an HTML page for the console."""
 
 import logging
 from typing import Any
@@ -7,6 +7,9 @@ from flask import Flask, Response, jsonify
 from marshmallow import Schema, fields
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException, ServiceUnavailable
+
+from ngwee.audiences import is_console_request
+from ngwee.console.error_pages import render_error_page
 
 logger = logging.getLogger(__name__)
 
@@ -74,12 +77,15 @@ def render_json_error(error: HTTPException) -> Response:
 
 
 def register_error_handlers(app: Flask) -> None:
+    def handle_http_error(error: HTTPException) -> Response:
+        return render_error_page(error) if is_console_request() else render_json_error(error)
+
     def handle_database_outage(error: Exception) -> Response:
         logger.error("Database unavailable: %s", error)
-        return render_json_error(
+        return handle_http_error(
             ServiceUnavailable("The database is unavailable.", retry_after=RETRY_AFTER_SECONDS)
         )
 
-    app.register_error_handler(HTTPException, render_json_error)
+    app.register_error_handler(HTTPException, handle_http_error)
     for error_class in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_class, handle_database_outage)

@@ -9,10 +9,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from ngwee import health
 from ngwee.audiences import ConsoleSessionInterface, add_response_headers
+from ngwee.console import views as console_views
+from ngwee.console.access import init_access_control
+from ngwee.console.templating import init_templating
 from ngwee.crash_reports import api as crash_reports_api
 from ngwee.errors import ApiErrorSchema, register_error_handlers
 from ngwee.extensions import csrf, db, limiter, mail, migrate
 from ngwee.feed import init_feed_cache
+from ngwee.operators import cli as operators_cli
+from ngwee.operators import views as operators_views
 from ngwee.rate_packs import api as rate_packs_api
 from ngwee.settings import Settings, build_flask_config, load_settings
 
@@ -33,6 +38,7 @@ def create_app(settings: Settings | None = None) -> Flask:
 
     _init_extensions(app)
     _register_api(app)
+    _register_console(app)
     register_error_handlers(app)
 
     if proxy_count := settings.trusted_proxy_count:
@@ -54,3 +60,11 @@ def _register_api(app: Flask) -> None:
     api.register_blueprint(health.blueprint)
     api.register_blueprint(rate_packs_api.blueprint)
     api.register_blueprint(crash_reports_api.blueprint)
+
+
+def _register_console(app: Flask) -> None:
+    init_access_control(app)
+    init_templating(app)
+    app.register_blueprint(console_views.blueprint)
+    app.register_blueprint(operators_views.blueprint)
+    app.cli.add_command(operators_cli.commands)

@@ -7,7 +7,10 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
 from ngwee import create_app
+from ngwee.audit import CLI_ACTOR
 from ngwee.extensions import Base, db, limiter
+from ngwee.operators.accounts import create_operator
+from tests.console_client import OPERATOR_EMAIL, OPERATOR_PASSWORD, ConsoleClient
 from tests.databases import build_test_settings, create_temporary_database
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -23,6 +26,7 @@ def database_url():
 @pytest.fixture(scope="session")
 def migrated_app(database_url):
     app = create_app(build_test_settings(database_url))
+    app.test_client_class = ConsoleClient
     with app.app_context():
         flask_migrate.upgrade()
     return app
@@ -56,3 +60,23 @@ def clock():
     """Fixes the time at 10:00 on 2027-01-11 in Lusaka. Advance it with `clock.shift`."""
     with time_machine.travel(datetime(2027, 1, 11, 8, tzinfo=UTC), tick=False) as traveller:
         yield traveller
+
+
+@pytest.fixture
+def create_console_client(app):
+    """A function that creates an operator and returns a client signed in as that operator."""
+
+    def create_client(email):
+        with app.app_context():
+            create_operator(email, OPERATOR_PASSWORD, CLI_ACTOR)
+        client = app.test_client()
+        client.sign_in(email)
+        return client
+
+    return create_client
+
+
+@pytest.fixture
+def console(create_console_client, clock):
+    """A client signed in as OPERATOR_EMAIL, with the clock fixed."""
+    return create_console_client(OPERATOR_EMAIL)

@@ -96,7 +96,9 @@ class RatePackSchema(OpenSchema):
         data_key="schemaVersion",
         required=True,
         strict=True,
-        validate=validate.OneOf([SCHEMA_VERSION]),
+        validate=validate.Range(
+            SCHEMA_VERSION, SCHEMA_VERSION, error="This server reads only version {max}."
+        ),
     )
     version = fields.String(
         required=True,

@@ -1,0 +1,157 @@
+/* Lists, tables, differences and photos. */
+.card.list {
+  padding: 0;
+  overflow: hidden;
+}
+
+.list > li + li {
+  border-top: 1px solid var(--border);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 56px;
+  padding: 12px 16px;
+  color: var(--text);
+  outline-offset: -3px;
+}
+
+a.row:is(:hover, :active),
+.row[aria-current] {
+  background: var(--surface-raised);
+}
+
+.row > .icon {
+  color: var(--text-secondary);
+}
+
+.row-body {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+}
+
+.row-text {
+  display: grid;
+  flex: 1 1 140px;
+  gap: 1px;
+}
+
+.row-trailing {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+}
+
+.table-scroll {
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: normal;
+}
+
+th,
+td {
+  padding: 10px 8px;
+  text-align: left;
+}
+
+:is(th, td):first-child {
+  padding-left: 0;
+}
+
+:is(th, td):last-child {
+  padding-right: 0;
+}
+
+th {
+  font-weight: 600;
+}
+
+thead th {
+  padding-top: 0;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+}
+
+tbody tr {
+  border-top: 1px solid var(--border);
+}
+
+.numeric {
+  text-align: right;
+  white-space: nowrap;
+}
+
+.difference {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 2px 16px;
+  padding: 10px 0;
+  border-top: 1px solid var(--border);
+}
+
+.difference:last-child {
+  padding-bottom: 0;
+}
+
+.difference-values {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 8px;
+}
+
+.difference del {
+  color: var(--text-secondary);
+  font-variant-numeric: tabular-nums;
+  text-decoration: none;
+}
+
+.difference ins {
+  color: var(--primary);
+  text-decoration: none;
+}
+
+.difference > .caption {
+  flex-basis: 100%;
+}
+
+.photo-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(120px, 1fr));
+  gap: 12px;
+}
+
+.photo-grid a {
+  display: grid;
+  gap: 4px;
+  color: var(--text);
+  font-size: 0.8125rem;
+}
+
+.photo-grid img {
+  width: 100%;
+  aspect-ratio: 4/3;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  object-fit: cover;
+}
+
+.photo {
+  align-self: start;
+  max-width: 100%;
+  border: 1px solid var(--border);
+  border-radius: 20px;
+}
