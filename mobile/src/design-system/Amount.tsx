@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { useContentWidth } from './layout';
 import { Text, type TextProps } from './Text';
 import { estimateLongestWordWidth, fitFontSize } from './text-metrics';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translate } from '../i18n';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { useIsKeyboardVisible } from './layout';
+import { useIsKeyboardVisible } from './device-metrics';
 import { ListRow } from './ListRow';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';

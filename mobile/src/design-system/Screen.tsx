@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translate } from '../i18n';
 import { IconButton } from './Button';
-import { useIsKeyboardVisible } from './layout';
+import { useIsKeyboardVisible } from './device-metrics';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from './tokens';

@@ -7,7 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { useTheme } from './theme';
 import { type ColorName, type TextVariant, TYPOGRAPHY } from './tokens';
 

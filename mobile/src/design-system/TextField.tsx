@@ -10,7 +10,7 @@ import {
 
 import { IconButton } from './Button';
 import { Field, type FieldProps, useFieldStyles } from './Field';
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { Icon } from './Icon';
 import { useContentWidth } from './layout';
 import { Text } from './Text';

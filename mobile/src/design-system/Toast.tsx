@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { Icon } from './Icon';
 import { useContentWidth } from './layout';
 import { Text } from './Text';

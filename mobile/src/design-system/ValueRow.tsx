@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from './Amount';
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { Text } from './Text';
 import { type ColorName, SPACING } from './tokens';
 

@@ -4,15 +4,10 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, ListCard, TouchableCard } from './Card';
 export { EmptyState } from './EmptyState';
 export { Field, SelectField } from './Field';
-export { useFontScale } from './font-scale';
+export { useFontScale, useIsKeyboardVisible } from './device-metrics';
 export { FONT_SOURCES } from './fonts';
 export { Icon, type IconName, IconTile } from './Icon';
-export {
-  useContentWidth,
-  useIsKeyboardVisible,
-  useIsNarrowLayout,
-  useScaledContentWidth,
-} from './layout';
+export { useContentWidth, useIsNarrowLayout, useScaledContentWidth } from './layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { Pill } from './Pill';

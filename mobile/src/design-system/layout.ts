@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { useFontScale } from './font-scale';
+import { useFontScale } from './device-metrics';
 import { GUTTER, MAX_CONTENT_WIDTH } from './tokens';
 
 const NARROW_SCALED_WIDTH = 280;
@@ -19,18 +18,4 @@ export function useScaledContentWidth(): number {
 /** Returns true when enlarged text leaves no room for side-by-side content. */
 export function useIsNarrowLayout(): boolean {
   return useScaledContentWidth() < NARROW_SCALED_WIDTH;
-}
-
-export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    // Android emits only the "did" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
 }

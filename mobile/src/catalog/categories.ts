@@ -1,0 +1,20 @@
+import type { CategoryId } from '../calculators/engine/tool';
+import type { Accent, IconName } from '../design-system';
+
+export interface Appearance {
+  icon: IconName;
+  accent: Accent;
+}
+
+/** A tool takes the accent of its category. */
+export const CATEGORY_APPEARANCES: Readonly<Record<CategoryId, Appearance>> = {
+  money: { icon: 'phone-portrait', accent: 'blue' },
+  tax: { icon: 'receipt', accent: 'violet' },
+  salary: { icon: 'briefcase', accent: 'primary' },
+  transport: { icon: 'car', accent: 'copper' },
+  household: { icon: 'flash', accent: 'copper' },
+  investments: { icon: 'stats-chart', accent: 'primary' },
+  loans: { icon: 'cash', accent: 'blue' },
+};
+
+export const LEARN_APPEARANCE: Appearance = { icon: 'book', accent: 'violet' };
