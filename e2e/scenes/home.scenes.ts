@@ -1,0 +1,5 @@
+import { defineScenes } from '../support/scenes';
+
+defineScenes('home', {
+  'first-launch': ({ app }) => app.launch(),
+});
