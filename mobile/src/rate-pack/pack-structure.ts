@@ -1,5 +1,6 @@
-import type { IndicatorPoint, RatePack, RateRevision, RateRow, RateTable } from '../api/types.gen';
+import type { IndicatorPoint, RatePack, RateRow, RateTable } from '../api/types.gen';
 import { isIsoDate } from '../formatting/dates';
+import { listRevisions } from './revisions';
 
 /** Returns a description of the first structure rule that `pack` violates, or null. */
 export function findStructureViolation(pack: RatePack): string | null {
@@ -18,8 +19,8 @@ export function findStructureViolation(pack: RatePack): string | null {
     return '(indicator, period) pairs must be unique';
   }
   return (
-    findFirst(pack.indicators, (point) => findIndicatorViolation(point, sourceIds)) ??
-    findFirst(Object.entries(pack.tables), ([tableId, table]) => {
+    findFirstViolation(pack.indicators, (point) => findIndicatorViolation(point, sourceIds)) ??
+    findFirstViolation(Object.entries(pack.tables), ([tableId, table]) => {
       const violation =
         table.id === tableId
           ? findTableViolation(table, pack.effectiveDate, sourceIds)
@@ -27,11 +28,6 @@ export function findStructureViolation(pack: RatePack): string | null {
       return violation && `table "${tableId}": ${violation}`;
     })
   );
-}
-
-/** Returns the revisions of `table`, oldest first. The last one is the table itself. */
-export function listRevisions(table: RateTable): RateRevision[] {
-  return [...(table.history ?? []), table];
 }
 
 function findIndicatorViolation(point: IndicatorPoint, sourceIds: Set<string>): string | null {
@@ -57,7 +53,7 @@ function findTableViolation(
     return 'validUntil must be a real date';
   }
   const revisions = listRevisions(table);
-  return findFirst(revisions, (revision, index) => {
+  return findFirstViolation(revisions, (revision, index) => {
     const previousRevision = revisions[index - 1];
     if (!isIsoDate(revision.asOf)) {
       return `asOf ${revision.asOf} must be a real date`;
@@ -68,11 +64,14 @@ function findTableViolation(
     if (previousRevision !== undefined && revision.asOf <= previousRevision.asOf) {
       return 'revisions must be in strictly ascending order of asOf';
     }
+    if (revision.sourceIds.length === 0 && revision.verificationStatus !== 'unconfirmed') {
+      return `revision ${revision.asOf} must have a source id unless it is unconfirmed`;
+    }
     if (!revision.sourceIds.every((sourceId) => sourceIds.has(sourceId))) {
       return `revision ${revision.asOf} has a source id that is not in sources`;
     }
     return (
-      findFirst(revision.rows, (row) => findRowViolation(row, table.unit)) ??
+      findFirstViolation(revision.rows, (row) => findRowViolation(row, table.unit)) ??
       findLayoutViolation(revision.rows, table.kind)
     );
   });
@@ -99,15 +98,15 @@ function findRowViolation(row: RateRow, unit: RateTable['unit']): string | null 
 function findLayoutViolation(rows: RateRow[], kind: RateTable['kind']): string | null {
   const keys = rows.map((row) => row.key);
   if (kind !== 'flat' && kind !== 'values') {
-    return findFirst([...new Set(keys)], (key) =>
+    return findFirstViolation([...new Set(keys)], (key) =>
       findScaleViolation(
         rows.filter((row) => row.key === key),
         kind,
       ),
     );
   }
-  if (kind === 'flat' && rows.length !== 1) {
-    return `a flat table must have 1 row, not ${rows.length}`;
+  if (kind === 'flat' && (rows.length !== 1 || keys[0] !== undefined)) {
+    return 'a flat table must have exactly one row, without a key';
   }
   if (kind === 'values' && (keys.includes(undefined) || hasDuplicates(keys))) {
     return 'each row of a values table must have a unique key';
@@ -121,7 +120,7 @@ function findScaleViolation(rows: RateRow[], kind: RateTable['kind']): string | 
   if (kind !== 'fee-grid' && (rows[0]?.from !== 0 || rows.at(-1)?.to !== null)) {
     return `a ${kind} scale must start at 0 and end with to null`;
   }
-  return findFirst(rows, (row, index) => {
+  return findFirstViolation(rows, (row, index) => {
     if (index > 0 && row.from !== rows[index - 1]?.to) {
       return `from ${row.from} must equal the previous row's to`;
     }
@@ -133,7 +132,8 @@ function hasDuplicates(values: readonly unknown[]): boolean {
   return new Set(values).size !== values.length;
 }
 
-function findFirst<Item>(
+/** Returns the first non-null result of `findViolation` over `items`. */
+export function findFirstViolation<Item>(
   items: readonly Item[],
   findViolation: (item: Item, index: number) => string | null,
 ): string | null {
