@@ -1,11 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { DEFAULT_SCENARIO, FX_MODES, PACK_MODES, parseMode } from './stand-in-feed/scenario';
 import { startStandInFeed } from './stand-in-feed/server';
-import { EXPO_CLI_PATH } from './support/expo-cli';
+import { startMetro } from './support/expo-cli';
 import { DEV_DIRECTORY } from './support/paths';
+import { ProcessGroup } from './support/process-group';
 import { runCommand } from './support/run-command';
 
 runCommand(async () => {
@@ -26,13 +25,9 @@ runCommand(async () => {
   const apiUrl = values['api-url'] ?? feed.url;
   console.log(`Preview: http://localhost:${values.port}  Feed: ${apiUrl}`);
 
-  const metro = spawn(
-    process.execPath,
-    [EXPO_CLI_PATH, 'start', '--web', '--localhost', '--port', values.port],
-    { cwd: DEV_DIRECTORY, env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl }, stdio: 'inherit' },
+  new ProcessGroup().add(
+    startMetro(DEV_DIRECTORY, ['--localhost', '--port', values.port], {
+      EXPO_PUBLIC_API_URL: apiUrl,
+    }),
   );
-  process.on('SIGTERM', () => metro.kill());
-  await once(metro, 'exit');
-  await feed.close();
-  process.exitCode = metro.exitCode ?? 0;
 });

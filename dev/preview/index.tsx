@@ -2,9 +2,10 @@ import '@expo/metro-runtime';
 
 import type { InitialState } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { App } from '../../mobile/src/App';
+import { DeviceOverridesContext } from '../../mobile/src/design-system/device-metrics';
 import { createBrowserServices } from './browser-services';
 import { useOnScreenKeyboard } from './on-screen-keyboard';
 import { parsePreviewOptions, type PreviewRoute } from './preview-options';
@@ -22,8 +23,16 @@ const services = createBrowserServices(options);
 const navigationState = options.route && createNavigationState(options.route);
 
 function Preview(): ReactElement {
-  useOnScreenKeyboard(options.hasKeyboard === true);
-  return <App services={services} initialNavigationState={navigationState} />;
+  const isKeyboardVisible = useOnScreenKeyboard(options.hasKeyboard === true);
+  const deviceOverrides = useMemo(
+    () => ({ fontScale: options.fontScale, isKeyboardVisible }),
+    [isKeyboardVisible],
+  );
+  return (
+    <DeviceOverridesContext value={deviceOverrides}>
+      <App services={services} initialNavigationState={navigationState} />
+    </DeviceOverridesContext>
+  );
 }
 
 registerRootComponent(Preview);
