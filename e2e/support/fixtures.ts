@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { startStandInFeed, type StandInFeed } from '../../dev/stand-in-feed/server';
 import { PreviewApp, type LaunchOptions } from './preview-app';
+import { startRealServer, type RealServer } from './real-server';
 
 export interface DeviceOptions {
   /** The launch options that a project or a `test.use` block applies to every launch. */
@@ -13,6 +14,8 @@ interface Fixtures {
   feed: StandInFeed;
   /** A fresh installation that calls `feed`. An uncaught error in the page fails the test. */
   app: PreviewApp;
+  /** The Flask server on a temporary database. Pass its `url` to `app.launch` as `apiUrl`. */
+  server: RealServer;
 }
 
 export const test = baseTest.extend<Fixtures & DeviceOptions>({
@@ -24,6 +27,12 @@ export const test = baseTest.extend<Fixtures & DeviceOptions>({
     const feed = await startStandInFeed();
     await use(feed);
     await feed.close();
+  },
+
+  async server({}, use) {
+    const server = await startRealServer();
+    await use(server);
+    await server.close();
   },
 
   async app({ page, feed, device }, use) {
