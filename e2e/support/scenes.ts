@@ -4,25 +4,46 @@ import type { StandInFeed } from '../../dev/stand-in-feed/server';
 import { findClippedText } from './clipping';
 import { expect, test } from './fixtures';
 import type { PreviewApp } from './preview-app';
+import type { RealServer } from './real-server';
 import { captureBothThemes } from './screenshot';
 
-/** Brings the app into one state and resolves when that state is on screen. */
-type Scene = (fixtures: { app: PreviewApp; feed: StandInFeed; page: Page }) => Promise<void>;
+/** Brings the page into one state and resolves when that state is on screen. */
+type Scenes<Fixtures> = Record<string, (fixtures: Fixtures & { page: Page }) => Promise<void>>;
+
+async function captureOrCheckScene(page: Page): Promise<void> {
+  const { project, title } = test.info();
+  if (project.metadata.capturesScreenshots) {
+    await captureBothThemes(page, `${project.name}/${title}`);
+  } else {
+    await expect.poll(() => findClippedText(page), { timeout: 5000 }).toEqual([]);
+  }
+}
 
 /**
  * Registers the screens and states of a feature. `npm run screenshots` captures each scene, and
  * `npm test` checks it for clipped text on the smallest screen at the largest font scale.
  */
-export function defineScenes(featureName: string, scenes: Record<string, Scene>): void {
+export function defineScenes(
+  featureName: string,
+  scenes: Scenes<{ app: PreviewApp; feed: StandInFeed }>,
+): void {
   for (const [sceneName, showScene] of Object.entries(scenes)) {
-    const name = `${featureName}-${sceneName}`;
-    test(name, async ({ app, feed, page }, { project }) => {
+    test(`${featureName}-${sceneName}`, async ({ app, feed, page }) => {
       await showScene({ app, feed, page });
-      if (project.metadata.capturesScreenshots) {
-        await captureBothThemes(page, `${project.name}/${name}`);
-      } else {
-        await expect.poll(() => findClippedText(page), { timeout: 5000 }).toEqual([]);
-      }
+      await captureOrCheckScene(page);
+    });
+  }
+}
+
+/** Registers pages of the real server as scenes. Each scene starts its own server. */
+export function defineServerScenes(
+  featureName: string,
+  scenes: Scenes<{ server: RealServer }>,
+): void {
+  for (const [sceneName, showScene] of Object.entries(scenes)) {
+    test(`${featureName}-${sceneName}`, async ({ page, server }) => {
+      await showScene({ page, server });
+      await captureOrCheckScene(page);
     });
   }
 }
