@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { LineView } from '../../calculators/engine/result-view';
+import { Amount, createStylesHook, RADII, SPACING, useIsNarrowLayout } from '../../design-system';
+import { formatLineText } from './line-text';
+import { MemoizedText } from './MemoizedText';
+
+const MINIMUM_LABEL_WIDTH = 104;
+const BAR_HEIGHT = 4;
+
+/** A line of a breakdown, which screen readers read as one sentence. */
+export const BreakdownRow = memo(function BreakdownRow({
+  isTotal = false,
+  ...line
+}: LineView & { isTotal?: boolean }) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  const { label, working, value, isEquation, fraction } = line;
+  return (
+    <View accessible aria-label={formatLineText(line)} style={isTotal ? styles.total : styles.row}>
+      <MemoizedText
+        variant={isTotal ? 'bodyStrong' : 'body'}
+        style={isNarrow ? styles.fullWidth : styles.label}
+      >
+        {label}
+      </MemoizedText>
+      {isEquation && <MemoizedText color="textSecondary">{' = '}</MemoizedText>}
+      <Amount style={styles.amount}>{value}</Amount>
+      {working !== undefined && (
+        <MemoizedText variant="caption" color="textSecondary" style={styles.fullWidth}>
+          {working}
+        </MemoizedText>
+      )}
+      {fraction !== undefined && (
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${Math.min(fraction, 1) * 100}%` }]} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => {
+  const row = { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 7 } as const;
+  return {
+    row,
+    total: {
+      ...row,
+      marginTop: 5,
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+    },
+    label: { flexGrow: 1, flexBasis: MINIMUM_LABEL_WIDTH, paddingRight: SPACING.sm },
+    amount: { maxWidth: '100%' },
+    fullWidth: { width: '100%' },
+    track: {
+      width: '100%',
+      marginTop: 6,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceRaised,
+    },
+    fill: {
+      minWidth: BAR_HEIGHT,
+      height: BAR_HEIGHT,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.copper,
+    },
+  };
+});
