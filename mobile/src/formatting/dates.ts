@@ -87,3 +87,8 @@ export function formatDate(date: string): string {
 export function formatWeekdayAndDate(date: string): string {
   return `${WEEKDAY_NAMES[parseIsoDate(date).getDay()] ?? ''} ${formatDayAndMonth(date)}`;
 }
+
+/** `Jan 2027`. `period` is a date or `YYYY-MM`. */
+export function formatShortMonthAndYear(period: string): string {
+  return `${formatShortMonth(period)} ${getYear(period)}`;
+}

@@ -1,6 +1,7 @@
 import about from './about.json';
 import calculator from './calculator.json';
 import calendar from './calendar.json';
+import charts from './charts.json';
 import common from './common.json';
 import engine from './engine.json';
 import exchangeRates from './exchange-rates.json';
@@ -33,6 +34,7 @@ export const screenStrings = {
   about,
   calculator,
   calendar,
+  charts,
   common,
   exchangeRates,
   home,

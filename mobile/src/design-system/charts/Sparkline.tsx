@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme';
+import type { ColorName } from '../tokens';
+import {
+  buildLinePaths,
+  createTimeScale,
+  findExtremes,
+  type LineVariant,
+  type SeriesPoint,
+} from './line-geometry';
+import { LineShape } from './LineShape';
+import { createLinearScale } from './scales';
+
+const STROKE_WIDTH = 1.5;
+
+interface SparklineProps {
+  points: readonly SeriesPoint[];
+  variant?: LineVariant;
+  color?: ColorName;
+  width?: number;
+  height?: number;
+}
+
+/** A trend without axes. It is hidden from screen readers: its row states the figure and change. */
+export const Sparkline = memo(function Sparkline({
+  points,
+  variant = 'linear',
+  color = 'primary',
+  width = 64,
+  height = 28,
+}: SparklineProps): ReactElement | null {
+  const { colors } = useTheme();
+  if (points.length < 2) {
+    return null;
+  }
+  const { low, high } = findExtremes(points);
+  const paths = buildLinePaths(points, variant, {
+    x: createTimeScale(points, [STROKE_WIDTH, width - STROKE_WIDTH]),
+    y: createLinearScale([low.value, high.value], [height - 3 * STROKE_WIDTH, STROKE_WIDTH]),
+    baselineY: height,
+  });
+  return (
+    <View aria-hidden>
+      <LineShape
+        paths={paths}
+        color={colors[color]}
+        width={width}
+        height={height}
+        strokeWidth={STROKE_WIDTH}
+      />
+    </View>
+  );
+});
