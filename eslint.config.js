@@ -108,6 +108,12 @@ module.exports = defineConfig([
     },
   },
   {
+    // These files run under Node, where nothing inlines process.env.
+    files: ['dev/**/*.ts', 'e2e/**/*.ts'],
+    ignores: ['dev/preview/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

@@ -1,8 +1,6 @@
-export const FAULT_MODES = ['slow', 'stall', 'html', 'error'] as const;
+const FAULT_MODES = ['slow', 'stall', 'html', 'error'] as const;
 export const PACK_MODES = ['good', 'newer', 'corrupt', ...FAULT_MODES] as const;
 export const FX_MODES = ['good', 'empty', ...FAULT_MODES] as const;
-
-export type FaultMode = (typeof FAULT_MODES)[number];
 
 /** How the stand-in answers `/rate-pack/latest` (`pack`) and `/fx/*` (`fx`). */
 export interface FeedScenario {
