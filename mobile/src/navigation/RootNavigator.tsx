@@ -3,8 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { renderScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { AuthorityScreen } from '../screens/about/AuthorityScreen';
+import { RateChangesScreen } from '../screens/about/RateChangesScreen';
+import { SourcesScreen } from '../screens/about/SourcesScreen';
 import { CategoryScreen } from '../screens/category/CategoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -13,8 +19,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={renderScreenErrorBoundary}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="About" component={AboutScreen} />
     </Tab.Navigator>
   );
 }
@@ -23,9 +35,15 @@ function TabNavigator(): ReactElement {
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={renderScreenErrorBoundary}
+      screenOptions={{ headerShown: false, animation }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Category" component={CategoryScreen} />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
+      <Stack.Screen name="Authority" component={AuthorityScreen} />
+      <Stack.Screen name="RateChanges" component={RateChangesScreen} />
     </Stack.Navigator>
   );
 }

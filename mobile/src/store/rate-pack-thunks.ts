@@ -12,6 +12,7 @@ import {
   selectActivePack,
   selectIsCheckingForPack,
   selectLastPackCheck,
+  selectPackDownload,
   setIsChecking,
   setLastCheck,
   type CheckOutcome,
@@ -86,10 +87,11 @@ export function checkForPackIfDue(): AppThunk<Promise<void>> {
   };
 }
 
-export function checkForPack(): AppThunk<Promise<void>> {
+/** Returns the outcome, or null if another check is in progress. */
+export function checkForPack(): AppThunk<Promise<CheckOutcome | null>> {
   return async (dispatch, getState, { services, storage }) => {
     if (selectIsCheckingForPack(getState())) {
-      return;
+      return null;
     }
     dispatch(setIsChecking(true));
     try {
@@ -99,6 +101,7 @@ export function checkForPack(): AppThunk<Promise<void>> {
       const checkedAt = services.clock.getNow().toISOString();
       dispatch(setLastCheck({ checkedAt, outcome }));
       await storage.write(CHECK_KEY, { checkedAt, outcome, validator });
+      return outcome;
     } finally {
       dispatch(setIsChecking(false));
     }
@@ -141,6 +144,10 @@ function downloadPack(
 // or the new one.
 function installPack(pack: RatePack): AppThunk<Promise<CheckOutcome>> {
   return async (dispatch, getState, { storage }) => {
+    if (selectPackDownload(getState()) === null) {
+      // The launch read may have failed, and the stored pack may be newer than `pack`.
+      await dispatch(loadRatePack());
+    }
     const activePack = selectActivePack(getState());
     if (pack.version <= activePack.version) {
       return 'up-to-date';
