@@ -1,4 +1,5 @@
 import mobilePackage from '../../mobile/package.json';
+import { createRateSocket } from '../../mobile/src/services/rate-socket';
 import type {
   ClockService,
   KeyValueStorage,
@@ -52,15 +53,17 @@ function skipHaptics(): void {}
 
 /** Returns the browser's stand-ins for the phone's services. */
 export function createBrowserServices(options: PreviewOptions): Services {
+  const apiUrl = options.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
   return {
     configuration: {
-      apiUrl: options.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+      apiUrl,
       appVersion: mobilePackage.version,
       feedbackUrl: process.env.EXPO_PUBLIC_FEEDBACK_URL ?? 'https://example.com/feedback',
     },
     storage,
     network: createNetworkService(navigator.onLine && !options.isOffline),
     httpAdapter: 'xhr',
+    rateSocket: createRateSocket(apiUrl),
     clock: createClockService(options.now),
     share: { shareText: async (text) => window.alert(text) },
     browser: {

@@ -1,6 +1,7 @@
 import type { Services, Unsubscribe } from '../src/services/types';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeFeed } from './fake-feed';
+import { FakeRateSocket } from './fake-rate-socket';
 import { FakeStorage } from './fake-storage';
 
 /** 10:00 on Monday 11 January 2027 in the time zone of the test process. */
@@ -80,6 +81,7 @@ export function createFakeServices({
     network,
     feed,
     httpAdapter: feed.adapter,
+    rateSocket: new FakeRateSocket(),
     clock: new FakeClock(now),
     share: { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) },
     browser: { openedUrls, openUrl: async (url: string) => void openedUrls.push(url) },

@@ -17,7 +17,7 @@ export type RootStackParamList = {
   Category: { categoryId: CategoryId };
   Calculator: { toolId: string; inputs?: RawInputs };
   Schedule: { toolId: string; inputs: RawInputs };
-  ExchangeRates: { currency?: string } | undefined;
+  ExchangeRates: { inputs?: RawInputs } | undefined;
   Fuel: { fuelType?: string } | undefined;
   SavedResult: { savedResultId: string };
   Guide: { guideId: string };

@@ -40,6 +40,18 @@ export interface UncaughtErrorService {
   subscribe(listener: (error: unknown) => Promise<void>): Unsubscribe;
 }
 
+export interface RateSocketListeners {
+  /** Receives the unvalidated body of `GET /fx/latest` after each import. */
+  onRates(payload: unknown): void;
+  /** Called when a lost connection is restored. Events in between are not replayed. */
+  onReconnect(): void;
+}
+
+export interface RateSocketService {
+  /** Connects, and stays connected until the returned function is called. */
+  subscribe(listeners: RateSocketListeners): Unsubscribe;
+}
+
 /** Dates are `YYYY-MM-DD` strings. */
 export interface DatePickerProps {
   label: string;
@@ -63,6 +75,7 @@ export interface Services {
   network: NetworkService;
   /** The transport that axios uses for feed requests. */
   httpAdapter: 'xhr' | AxiosAdapter;
+  rateSocket: RateSocketService;
   clock: ClockService;
   share: ShareService;
   browser: BrowserService;

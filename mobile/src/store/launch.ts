@@ -1,4 +1,5 @@
 import { sendQueuedCrashReports } from './crash-reports-slice';
+import { loadLatestRates, refreshLatestRatesIfDue } from './exchange-rates-thunks';
 import { loadPins } from './pins-slice';
 import { loadPreferences } from './preferences-slice';
 import { checkForPackIfDue, loadLastPackCheck, loadRatePack } from './rate-pack-thunks';
@@ -10,6 +11,7 @@ export function loadLaunchState(): AppThunk<Promise<void>> {
     await Promise.all([
       dispatch(loadPreferences()),
       dispatch(loadPins()),
+      dispatch(loadLatestRates()),
       dispatch(loadRatePack()),
       dispatch(loadLastPackCheck()),
     ]);
@@ -19,6 +21,10 @@ export function loadLaunchState(): AppThunk<Promise<void>> {
 /** Runs after the launch reads, on reconnecting and on returning to the foreground. */
 export function runBackgroundSync(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await Promise.all([dispatch(checkForPackIfDue()), dispatch(sendQueuedCrashReports())]);
+    await Promise.all([
+      dispatch(checkForPackIfDue()),
+      dispatch(refreshLatestRatesIfDue()),
+      dispatch(sendQueuedCrashReports()),
+    ]);
   };
 }

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { crashReportsSlice } from './crash-reports-slice';
 import { deviceSlice } from './device-slice';
+import { exchangeRatesSlice } from './exchange-rates-slice';
 import { pinsSlice } from './pins-slice';
 import { preferencesSlice } from './preferences-slice';
 import { ratePackSlice } from './rate-pack-slice';
@@ -10,6 +11,7 @@ import { savedResultsSlice } from './saved-results-slice';
 export const rootReducer = combineSlices(
   crashReportsSlice,
   deviceSlice,
+  exchangeRatesSlice,
   pinsSlice,
   preferencesSlice,
   ratePackSlice,

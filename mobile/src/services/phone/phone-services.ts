@@ -5,17 +5,20 @@ import * as Haptics from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
+import { createRateSocket } from '../rate-socket';
 import type { AppConfiguration, HapticsService, NetworkService, Services } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
 import { uncaughtErrors } from './uncaught-errors';
 
 export function createPhoneServices(): Services {
+  const configuration = readConfiguration();
   return {
-    configuration: readConfiguration(),
+    configuration,
     storage: AsyncStorage,
     network: createNetworkService(),
     httpAdapter: 'xhr',
+    rateSocket: createRateSocket(configuration.apiUrl),
     clock: { getNow: () => new Date() },
     share: { shareText: async (message) => void (await Share.share({ message })) },
     browser: { openUrl: async (url) => void (await openBrowserAsync(url)) },

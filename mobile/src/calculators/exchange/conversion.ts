@@ -1,0 +1,133 @@
+import { formatDate } from '../../formatting/dates';
+import { type Decimal, roundMoney } from '../../formatting/decimal';
+import { formatMoney } from '../../formatting/numbers';
+import { translate, translateToolText } from '../../i18n';
+import type { RatePack } from '../../api/types.gen';
+import { RateReader } from '../../rate-pack/rate-reader';
+import { parseFieldValue } from '../engine/field-values';
+import { defineMoneyField, type NumericField, type RawInputs } from '../engine/fields';
+import { formatMessage } from '../engine/message';
+import type { ResultView, SourceView } from '../engine/result-view';
+import { listUsedSources } from '../engine/sources';
+import {
+  type Currency,
+  findCurrency,
+  formatExchangeRate,
+  formatForeignMoney,
+  getCurrencyText,
+} from './currencies';
+
+export type ConversionDirection = 'to-kwacha' | 'from-kwacha';
+
+/** The inputs of a conversion, as the screen holds them and a saved result stores them. */
+export type ConversionInputs = {
+  currency: Currency;
+  direction: ConversionDirection;
+  /** The typed text: foreign units for `to-kwacha`, kwacha for `from-kwacha`. */
+  amount: string;
+};
+
+export interface DatedRate {
+  /** Kwacha per foreign unit. */
+  rate: Decimal;
+  date: string;
+}
+
+export interface Conversion extends DatedRate {
+  currency: Currency;
+  direction: ConversionDirection;
+  amount: Decimal;
+  convertedAmount: Decimal;
+}
+
+const DEFAULT_INPUTS: ConversionInputs = { currency: 'USD', direction: 'to-kwacha', amount: '100' };
+const MAXIMUM_RATE_DECIMALS = 8;
+
+export const AMOUNT_FIELDS: Readonly<Record<ConversionDirection, NumericField>> = {
+  'to-kwacha': defineMoneyField('amount', { unit: 'foreignCurrency' }),
+  'from-kwacha': defineMoneyField('amount'),
+};
+
+/** The spellings of each currency that people paste with an amount. */
+const SYMBOL_PATTERNS: Readonly<Record<Currency, RegExp>> = {
+  USD: /^(?:usd|us\$|\$)|(?:usd|\$)$/gi,
+  GBP: /^(?:gbp|£)|(?:gbp|£)$/gi,
+  EUR: /^(?:eur|€)|(?:eur|€)$/gi,
+  ZAR: /^(?:zar|r)|zar$/gi,
+  CNY: /^(?:cny|rmb|cn¥|¥)|(?:cny|rmb|¥)$/gi,
+};
+
+/** Reads route parameters or saved inputs. A missing or unknown value takes its default. */
+export function toConversionInputs({ currency, direction, amount }: RawInputs): ConversionInputs {
+  return {
+    currency: findCurrency(currency) ?? DEFAULT_INPUTS.currency,
+    direction: direction === 'from-kwacha' ? direction : DEFAULT_INPUTS.direction,
+    amount: typeof amount === 'string' ? amount : DEFAULT_INPUTS.amount,
+  };
+}
+
+/** Converts the typed amount at `datedRate`, or returns the message for the amount field. */
+export function convertAmount(
+  { currency, direction, amount: amountText }: ConversionInputs,
+  { rate, date }: DatedRate,
+): { conversion: Conversion; error?: undefined } | { conversion?: undefined; error: string } {
+  const text = amountText.trim();
+  if (text === '') {
+    return { error: translateToolText('errors.required') };
+  }
+  const isToKwacha = direction === 'to-kwacha';
+  const digits = isToKwacha ? text.replace(SYMBOL_PATTERNS[currency], '') : text;
+  const parsed = parseFieldValue(AMOUNT_FIELDS[direction], digits);
+  if ('error' in parsed) {
+    return { error: formatMessage(parsed.error) };
+  }
+  // A money field parses to a Decimal.
+  const amount = parsed.value as Decimal;
+  const convertedAmount = roundMoney(isToKwacha ? amount.times(rate) : amount.dividedBy(rate));
+  return { conversion: { currency, direction, amount, convertedAmount, rate, date } };
+}
+
+/** Returns the sources that the pack cites for exchange rates, dated `asOf`. */
+export function listExchangeRateSources(pack: RatePack, asOf: string): SourceView[] {
+  const rates = new RateReader(pack, pack.effectiveDate);
+  rates.getRevision('exchange-rates');
+  return listUsedSources(rates).map((source) => ({ ...source, asOf }));
+}
+
+/** Formats a conversion for Save and Share. */
+export function presentConversion(conversion: Conversion, pack: RatePack): ResultView {
+  const { currency, direction, amount, convertedAmount, rate, date } = conversion;
+  const isToKwacha = direction === 'to-kwacha';
+  const amountText = isToKwacha ? formatForeignMoney(currency, amount) : formatMoney(amount);
+  const value = isToKwacha
+    ? formatMoney(convertedAmount)
+    : formatForeignMoney(currency, convertedAmount);
+  const target = isToKwacha
+    ? translate('exchangeRates.kwacha')
+    : getCurrencyText(currency, 'plural');
+  const working = translateToolText(isToKwacha ? 'working.product' : 'working.quotient', {
+    left: amountText,
+    right: formatMoney(rate, 4, MAXIMUM_RATE_DECIMALS),
+  });
+  return {
+    inputs: [
+      { label: translate('exchangeRates.result.amount'), value: amountText },
+      { label: translate('exchangeRates.result.target'), value: target },
+    ],
+    headline: {
+      label: translate('exchangeRates.result.headline', { amount: amountText, target }),
+      value,
+      caption: translate('exchangeRates.rateFor', { date: formatDate(date) }),
+    },
+    highlights: [
+      {
+        label: translate('exchangeRates.oneUnit', { name: getCurrencyText(currency, 'name') }),
+        value: formatExchangeRate(rate),
+      },
+    ],
+    shares: [],
+    sections: [{ lines: [{ label: working, value, isEquation: true }] }],
+    notes: [{ tone: 'info', text: translate('exchangeRates.credit') }],
+    sources: listExchangeRateSources(pack, date),
+  };
+}

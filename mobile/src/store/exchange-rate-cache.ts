@@ -1,0 +1,129 @@
+import * as v from 'valibot';
+
+import { CURRENCIES, type Currency } from '../calculators/exchange/currencies';
+import { isIsoDate } from '../formatting/dates';
+import { Decimal } from '../formatting/decimal';
+import { CACHE_KEY_PREFIX } from '../services/versioned-storage';
+
+export const HISTORY_RANGES = ['1M', '1Y', '5Y', 'all'] as const;
+export type HistoryRange = (typeof HISTORY_RANGES)[number];
+
+export const LATEST_RATES_KEY = `${CACHE_KEY_PREFIX}fx/latest`;
+
+export function getHistoryKey(currency: Currency, range: HistoryRange): string {
+  return `${CACHE_KEY_PREFIX}fx/history/${currency}/${range}`;
+}
+
+const dateSchema = v.pipe(v.string(), v.check(isIsoDate));
+const timestampSchema = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+/** The same bounds hold in both directions of a rate. */
+const rateSchema = v.pipe(v.number(), v.minValue(1e-6), v.maxValue(1e6));
+
+/** Ignores the currencies that this release does not know. */
+function createCurrencyMapSchema<Value>(
+  valueSchema: v.GenericSchema<unknown, Value>,
+): v.GenericSchema<unknown, Partial<Record<Currency, Value>>> {
+  return v.object(v.entriesFromList(CURRENCIES, v.optional(valueSchema)));
+}
+
+/** The body of `GET /fx/latest` and of the socket's `rates` event. */
+export const latestReplySchema = v.object({
+  date: dateSchema,
+  fetchedAt: timestampSchema,
+  rates: v.pipe(
+    createCurrencyMapSchema(rateSchema),
+    v.check((rates) => Object.keys(rates).length > 0),
+  ),
+  rateDates: v.optional(createCurrencyMapSchema(dateSchema)),
+  previousRates: v.optional(createCurrencyMapSchema(rateSchema)),
+});
+
+const pointsSchema = v.pipe(
+  v.array(v.tuple([dateSchema, rateSchema])),
+  v.everyItem(([date], index, points) => date > (points[index - 1]?.[0] ?? '')),
+);
+
+/** The body of `GET /fx/history`. */
+export const historyReplySchema = v.object({ pair: v.string(), points: pointsSchema });
+
+const fxRateSchema = v.object({
+  pair: v.picklist(CURRENCIES),
+  /** Foreign units per kwacha, as the feed sends it. */
+  rate: rateSchema,
+  /** The observation before `rate`, in the same direction. */
+  previousRate: v.optional(rateSchema),
+  date: dateSchema,
+  /** The device time at which the feed last confirmed the row. */
+  fetchedAt: timestampSchema,
+});
+
+export const latestRatesSchema = v.object({
+  rows: v.pipe(v.array(fxRateSchema), v.nonEmpty()),
+  /** The feed's `fetchedAt`: the server time of its last import. */
+  importedAt: timestampSchema,
+  etag: v.nullable(v.string()),
+});
+
+export const rateHistorySchema = v.object({
+  /** `[date, kwachaPerUnit]`, oldest first. */
+  points: v.pipe(pointsSchema, v.nonEmpty()),
+  etag: v.nullable(v.string()),
+});
+
+export type LatestReply = v.InferOutput<typeof latestReplySchema>;
+export type FxRate = v.InferOutput<typeof fxRateSchema>;
+export type LatestRates = v.InferOutput<typeof latestRatesSchema>;
+export type RateHistory = v.InferOutput<typeof rateHistorySchema>;
+
+/** The feed inverts a rate to 10 significant digits; rounding to 8 recovers the published figure. */
+const RATE_SIGNIFICANT_DIGITS = 8;
+
+export function toKwachaPerUnit(unitsPerKwacha: number): Decimal {
+  return new Decimal(1).dividedBy(unitsPerKwacha).toSignificantDigits(RATE_SIGNIFICANT_DIGITS);
+}
+
+export function toLatestRates(reply: LatestReply, etag: string | null, now: Date): LatestRates {
+  const rows = CURRENCIES.flatMap((pair) => {
+    const rate = reply.rates[pair];
+    const previousRate = reply.previousRates?.[pair];
+    const date = reply.rateDates?.[pair] ?? reply.date;
+    return rate === undefined
+      ? []
+      : [{ pair, rate, previousRate, date, fetchedAt: now.toISOString() }];
+  });
+  return { rows, importedAt: reply.fetchedAt, etag };
+}
+
+function getNewestDate({ rows }: LatestRates): string {
+  return rows.reduce((newestDate, { date }) => (date > newestDate ? date : newestDate), '');
+}
+
+/** Orders by rate date, then by import time, so that a same-day correction counts as newer. */
+export function isOlderThan(rates: LatestRates, otherRates: LatestRates): boolean {
+  const [date, otherDate] = [getNewestDate(rates), getNewestDate(otherRates)];
+  return date === otherDate
+    ? Date.parse(rates.importedAt) < Date.parse(otherRates.importedAt)
+    : date < otherDate;
+}
+
+/** Returns `incoming`, keeping each row of `cached` that `incoming` lacks or has an older date for. */
+export function mergeLatestRates(
+  cached: LatestRates | undefined,
+  incoming: LatestRates,
+): LatestRates {
+  if (!cached) {
+    return incoming;
+  }
+  if (isOlderThan(incoming, cached)) {
+    return cached;
+  }
+  const rows = CURRENCIES.flatMap((currency) => {
+    const cachedRow = cached.rows.find(({ pair }) => pair === currency);
+    const row = incoming.rows.find(({ pair }) => pair === currency);
+    return (row && row.date >= (cachedRow?.date ?? '') ? row : cachedRow) ?? [];
+  });
+  return { ...incoming, rows };
+}
