@@ -18,3 +18,13 @@ export const CATEGORY_APPEARANCES: Readonly<Record<CategoryId, Appearance>> = {
 };
 
 export const LEARN_APPEARANCE: Appearance = { icon: 'book', accent: 'violet' };
+
+export function getGuideAppearance(guide: {
+  icon?: IconName;
+  categoryId?: CategoryId;
+}): Appearance {
+  const { icon, categoryId } = guide;
+  return icon && categoryId
+    ? { icon, accent: CATEGORY_APPEARANCES[categoryId].accent }
+    : LEARN_APPEARANCE;
+}

@@ -5,7 +5,7 @@ import { useScaledContentWidth } from './layout';
 import { Text } from './Text';
 import { estimateLongestWordWidth } from './text-metrics';
 import { createStylesHook } from './theme';
-import { RADII, SPACING, TYPOGRAPHY } from './tokens';
+import { MIN_TOUCH_TARGET, RADII, SPACING, TYPOGRAPHY } from './tokens';
 import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
@@ -29,7 +29,7 @@ interface SegmentedControlProps<Value extends string> {
   disabled?: boolean;
 }
 
-/** Labels wrap between words; the segments stack when a single word would not fit. */
+/** Labels wrap between words; when a word would not fit, segments take their own width and wrap. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -39,11 +39,15 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const labelWidth = useScaledContentWidth() / options.length - 2 * (SEGMENT_INSET + LABEL_PADDING);
-  const isStacked = options.some(
+  const isWrapping = options.some(
     (option) => estimateLongestWordWidth(option.label) * TYPOGRAPHY.label.fontSize > labelWidth,
   );
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapping && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -54,7 +58,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !isStacked && styles.rowSegment]}
+            style={[styles.segment, isWrapping ? styles.wrappingSegment : styles.equalSegment]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Text
@@ -73,10 +77,15 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
-  row: { flexDirection: 'row' },
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: { padding: SEGMENT_INSET },
-  rowSegment: { flex: 1 },
+  equalSegment: { flex: 1 },
+  wrappingSegment: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, maxWidth: '100%' },
   indicator: {
     flexGrow: 1,
     justifyContent: 'center',

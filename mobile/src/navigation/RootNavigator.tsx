@@ -8,8 +8,11 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { AuthorityScreen } from '../screens/about/AuthorityScreen';
 import { RateChangesScreen } from '../screens/about/RateChangesScreen';
 import { SourcesScreen } from '../screens/about/SourcesScreen';
+import { TaxCalendarScreen } from '../screens/calendar/TaxCalendarScreen';
 import { CategoryScreen } from '../screens/category/CategoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { GuideScreen } from '../screens/learn/GuideScreen';
+import { LearnScreen } from '../screens/learn/LearnScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -26,6 +29,7 @@ function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Learn" component={LearnScreen} />
       <Tab.Screen name="About" component={AboutScreen} />
     </Tab.Navigator>
   );
@@ -44,6 +48,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Authority" component={AuthorityScreen} />
       <Stack.Screen name="RateChanges" component={RateChangesScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
+      <Stack.Screen name="TaxCalendar" component={TaxCalendarScreen} />
     </Stack.Navigator>
   );
 }

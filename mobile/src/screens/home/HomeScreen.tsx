@@ -1,12 +1,22 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useFocusEffect, useNavigation, useScrollToTop } from '@react-navigation/native';
+import {
+  type ComponentProps,
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { getSearchIndex } from '../../catalog/search';
+import { NextDueDateCard } from '../../components/NextDueDateCard';
 import {
   Pill,
   SCREEN_CONTENT_STYLE,
   ScreenFrame,
+  SearchField,
   SectionHeader,
   TabTitle,
   Touchable,
@@ -16,6 +26,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
 import { CategoryGrid } from './CategoryGrid';
 import { PinnedSection } from './PinnedSection';
+import { SearchResults } from './SearchResults';
 
 function RatePackBadge(): ReactElement {
   const navigation = useNavigation();
@@ -33,20 +44,67 @@ function RatePackBadge(): ReactElement {
   );
 }
 
+const Overview = memo(function Overview({ scrollRef }: ComponentProps<typeof PinnedSection>) {
+  return (
+    <>
+      <PinnedSection scrollRef={scrollRef} />
+
+      <SectionHeader title={translate('home.allTools')} />
+      <CategoryGrid />
+      <NextDueDateCard />
+    </>
+  );
+});
+
 export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const pack = useAppSelector(selectActivePack);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const isSearching = query !== '';
   useScrollToTop(scrollRef);
+
+  const closeSearch = useCallback(() => {
+    setText('');
+    Keyboard.dismiss();
+  }, []);
+
+  // Android's back button leaves the search before it leaves the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSearch();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, closeSearch]),
+  );
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+
   return (
     <ScreenFrame>
       <Animated.ScrollView
         ref={scrollRef}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       >
         <TabTitle title={translate('common.appName')} accessory={<RatePackBadge />} />
-        <PinnedSection scrollRef={scrollRef} />
-        <SectionHeader title={translate('home.allTools')} />
-        <CategoryGrid />
+        <SearchField
+          label={translate('home.search.label')}
+          clearLabel={translate('home.search.clear')}
+          placeholder={translate('home.search.placeholder')}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => getSearchIndex(pack)}
+        />
+        {isSearching ? (
+          <SearchResults query={query} onClear={closeSearch} />
+        ) : (
+          <Overview scrollRef={scrollRef} />
+        )}
       </Animated.ScrollView>
     </ScreenFrame>
   );

@@ -1,0 +1,70 @@
+import type { BundledGuide } from '../guide';
+
+const REDUNDANCY =
+  'terminal-benefits reason=redundancy basicPay=6000 allowances=1800 startDate=2022-01-01 endDate=2026-12-31 leaveDays=12';
+const GRATUITY = 'gratuity basicPay=6000 monthCount=24';
+
+export const LEAVING_A_JOB: BundledGuide = {
+  id: 'leaving-a-job',
+  categoryId: 'salary',
+  icon: 'exit',
+  title: 'Leaving a job',
+  summary: 'Gratuity, severance, notice and unused leave',
+  keywords:
+    'terminal benefits, redundancy, retrenchment, resign, fired, contract end, medical discharge, package',
+  bodyMarkdown: `
+Your last pay can have up to four parts. Which ones you get depends on why the job ended.
+
+## Severance
+
+- **Redundancy:** {{figure employment-code redundancy-months}} months' basic pay for each year
+  served.
+- **Medical discharge:** at least {{figure employment-code medical-months}} months' basic pay for
+  each completed year.
+- **Death in service:** {{figure employment-code death-months}} months' basic pay for each year
+  served.
+
+Resigning does not earn severance.
+
+## Gratuity
+
+A fixed contract of more than {{figure employment-code gratuity-contract-months}} months earns a
+gratuity of at least {{figure gratuity-rate}} of all the basic pay you earned under it. If it ends
+early, you get the part earned so far. A shorter fixed contract earns the same rate when it runs
+out.
+
+On basic pay of K6,000 for 24 months, that is {{result gratuity ${GRATUITY}}}.
+
+## Notice and unused leave
+
+If you are not given the notice you are due, those days are paid instead. The longer the contract,
+the longer the notice:
+
+{{table notice-periods unit=months}}
+
+[Leave you have not taken](guide:leave-and-overtime) is paid out at full pay, whatever the reason
+for leaving.
+
+## A worked example
+
+Mwape is made redundant after five years. His basic pay is K6,000, his allowances are K1,800, and he
+has 12 leave days left.
+
+{{example ${REDUNDANCY}}}
+
+This is before tax. Leave pay is taxed like salary. Gratuity is exempt, and severance and pay in
+place of notice are reported to be exempt too.
+
+> Ask for the working in writing, and check it before you sign for your final pay.
+
+## The law behind the figures
+
+The Employment Code Act No. 3 of 2019 covers medical discharge in section 38, notice in section 53,
+severance and redundancy in sections 54 and 55, and gratuity in section 73.
+
+Section 55 says "pay", not "basic pay", and the Act has no rule for part of a year, so employers'
+figures can differ. Casual, temporary, probationary and long-term contract staff are left out of
+section 54's severance, but not out of section 55. Statutory Instrument 48 of 2020 leaves
+expatriates, farm and domestic workers and some managers out of the gratuity rule.
+`,
+};

@@ -1,0 +1,86 @@
+import { memo, type ReactElement, useEffect, useMemo } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { findCatalogEntry } from '../../catalog/catalog';
+import { searchCatalog, type SearchMatch } from '../../catalog/search';
+import { GuideRow } from '../../components/GuideRow';
+import { TaxCalendarRow } from '../../components/TaxCalendarRow';
+import { ToolRow } from '../../components/ToolRow';
+import { EmptyState, ListCard, SectionHeader } from '../../design-system';
+import { translate } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectActivePack } from '../../store/rate-pack-slice';
+
+const MAX_TOOL_COUNT = 10;
+const MAX_GUIDE_COUNT = 4;
+/** A screen reader hears the count once typing pauses, not on each keystroke. */
+const ANNOUNCEMENT_DELAY_MS = 1000;
+
+const MatchRow = memo(function MatchRow({ kind, id }: SearchMatch) {
+  if (kind === 'guide') return <GuideRow guideId={id} />;
+  if (kind === 'tax-calendar') return <TaxCalendarRow />;
+  const entry = findCatalogEntry(id);
+  return entry && <ToolRow entry={entry} />;
+});
+
+function MatchList({
+  title,
+  matches,
+}: {
+  title: string;
+  matches: SearchMatch[];
+}): ReactElement | null {
+  if (matches.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListCard>
+        {matches.map((match) => (
+          <MatchRow key={match.id} {...match} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+interface SearchResultsProps {
+  query: string;
+  onClear: () => void;
+}
+
+export function SearchResults({ query, onClear }: SearchResultsProps): ReactElement {
+  const pack = useAppSelector(selectActivePack);
+  const matches = useMemo(() => searchCatalog(query, pack), [query, pack]);
+  const tools = matches.filter(({ kind }) => kind !== 'guide').slice(0, MAX_TOOL_COUNT);
+  const guides = matches.filter(({ kind }) => kind === 'guide').slice(0, MAX_GUIDE_COUNT);
+  const count = tools.length + guides.length;
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () =>
+        AccessibilityInfo.announceForAccessibility(translate('home.search.resultCount', { count })),
+      ANNOUNCEMENT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [query, count]);
+
+  if (count === 0) {
+    return (
+      // The wrapper keeps the message at the top, where the keyboard does not cover it.
+      <View>
+        <EmptyState
+          icon="search"
+          title={translate('home.search.noMatchTitle', { query })}
+          message={translate('home.search.noMatchMessage')}
+          action={{ label: translate('home.search.browse'), onPress: onClear }}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <MatchList title={translate('home.search.tools')} matches={tools} />
+      <MatchList title={translate('home.search.guides')} matches={guides} />
+    </>
+  );
+}
