@@ -16,10 +16,16 @@ from ngwee.crash_reports import api as crash_reports_api
 from ngwee.errors import ApiErrorSchema, register_error_handlers
 from ngwee.extensions import csrf, db, limiter, mail, migrate
 from ngwee.feed import init_feed_cache
+from ngwee.fx import api as fx_api
+from ngwee.fx import cli as fx_cli
+from ngwee.fx.live_updates import init_live_updates
+from ngwee.jobs.celery_app import init_celery
 from ngwee.operators import cli as operators_cli
 from ngwee.operators import views as operators_views
 from ngwee.rate_packs import api as rate_packs_api
+from ngwee.rate_packs import cli as rate_packs_cli
 from ngwee.settings import Settings, build_flask_config, load_settings
+from ngwee.sockets import init_sockets
 
 MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
 
@@ -53,12 +59,16 @@ def _init_extensions(app: Flask) -> None:
     csrf.init_app(app)
     limiter.init_app(app)
     init_feed_cache(app)
+    init_celery(app)
+    init_sockets(app)
+    init_live_updates(app)
 
 
 def _register_api(app: Flask) -> None:
     api = app.extensions["feed_api"] = FeedApi(app)
     api.register_blueprint(health.blueprint)
     api.register_blueprint(rate_packs_api.blueprint)
+    api.register_blueprint(fx_api.blueprint)
     api.register_blueprint(crash_reports_api.blueprint)
 
 
@@ -68,3 +78,5 @@ def _register_console(app: Flask) -> None:
     app.register_blueprint(console_views.blueprint)
     app.register_blueprint(operators_views.blueprint)
     app.cli.add_command(operators_cli.commands)
+    app.cli.add_command(fx_cli.commands)
+    app.cli.add_command(rate_packs_cli.commands)

@@ -1,0 +1,1 @@
+"""Turns an exchange-rate file into checked rates. No module here touches the database."""

@@ -1,0 +1,88 @@
+"""Reads and writes of the exchange-rate table. Callers commit."""
+
+from collections.abc import Sequence
+from datetime import date
+from decimal import Decimal
+
+from sqlalchemy import delete, func, select, text, tuple_
+from sqlalchemy.dialects.postgresql import insert
+
+from ngwee.clock import get_now
+from ngwee.extensions import db
+from ngwee.fx.importer.records import RateKey
+from ngwee.fx.models import ExchangeRate
+from ngwee.fx.thinning import Point
+from ngwee.notifications import publish_event
+
+RATES_CHANGED_EVENT = "rates_changed"
+
+
+def list_newest_rates(currency: str, count: int, before: date = date.max) -> Sequence[ExchangeRate]:
+    """Return up to `count` rates dated before `before`, newest first."""
+    return db.session.scalars(
+        select(ExchangeRate)
+        .where(ExchangeRate.currency == currency, ExchangeRate.day < before)
+        .order_by(ExchangeRate.day.desc())
+        .limit(count)
+    ).all()
+
+
+def find_newest_day(currency: str) -> date | None:
+    return db.session.scalar(select(func.max(ExchangeRate.day)).filter_by(currency=currency))
+
+
+def list_points(currency: str, first_day: date) -> list[Point]:
+    rows = db.session.execute(
+        select(ExchangeRate.day, ExchangeRate.zmw_per_unit)
+        .where(ExchangeRate.currency == currency, ExchangeRate.day >= first_day)
+        .order_by(ExchangeRate.day)
+    )
+    return [(day, zmw_per_unit) for day, zmw_per_unit in rows]
+
+
+def load_rates(*, day: date | None = None, is_manual: bool | None = None) -> dict[RateKey, Decimal]:
+    """Return the stored rates, all of them unless a filter is given."""
+    filters = {"day": day, "is_manual": is_manual}
+    rows = db.session.execute(
+        select(ExchangeRate.currency, ExchangeRate.day, ExchangeRate.zmw_per_unit).filter_by(
+            **{name: value for name, value in filters.items() if value is not None}
+        )
+    )
+    return {(currency, rate_day): zmw_per_unit for currency, rate_day, zmw_per_unit in rows}
+
+
+def lock_rates() -> None:
+    """Make other writers wait until this transaction ends. Readers are not blocked."""
+    db.session.execute(text(f"LOCK TABLE {ExchangeRate.__tablename__} IN EXCLUSIVE MODE"))
+
+
+def save_rates(rates: Sequence[tuple[RateKey, Decimal]], *, is_manual: bool) -> None:
+    """Insert or replace `rates`. Open screens are told when the transaction commits."""
+    if not rates:
+        return
+    statement = insert(ExchangeRate)
+    replaced_columns = ("zmw_per_unit", "is_manual", "stored_at")
+    shared_values = {"is_manual": is_manual, "stored_at": get_now()}
+    db.session.connection().execute(
+        statement.on_conflict_do_update(
+            index_elements=[ExchangeRate.currency, ExchangeRate.day],
+            set_={name: statement.excluded[name] for name in replaced_columns},
+        ),
+        [
+            {"currency": currency, "day": day, "zmw_per_unit": zmw_per_unit, **shared_values}
+            for (currency, day), zmw_per_unit in rates
+        ],
+    )
+    _announce_change()
+
+
+def delete_rates(keys: Sequence[RateKey]) -> None:
+    if keys:
+        key_columns = tuple_(ExchangeRate.currency, ExchangeRate.day)
+        db.session.execute(delete(ExchangeRate).where(key_columns.in_(keys)))
+        _announce_change()
+
+
+def _announce_change() -> None:
+    # PostgreSQL delivers identical notifications of one transaction only once.
+    publish_event(db.session.connection(), RATES_CHANGED_EVENT)
