@@ -9,7 +9,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 const LAYERS = [
   ['screens'],
   ['components', 'hooks', 'store'],
-  ['services', 'catalog', 'guides', 'calculators', 'design-system'],
+  ['services', 'catalog', 'guides', 'tax-calendar', 'calculators', 'design-system'],
   ['rate-pack', 'formatting', 'i18n', 'api'],
 ];
 

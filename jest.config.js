@@ -8,13 +8,11 @@ const MOBILE_DIRECTORY = path.join(__dirname, 'mobile');
 /** Name prefixes of the packages that ship ES modules, JSX or Flow and need Babel. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
-  '@jsamr',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
   'expo',
-  'github-slugger',
   'immer',
   'marked',
   'nanoid',

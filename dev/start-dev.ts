@@ -48,7 +48,7 @@ runCommand(async () => {
   if (!(await waitUntilHealthy(server, localUrl))) {
     return;
   }
-  console.log(`Feed: ${apiUrl}  Console: ${localUrl}/console`);
+  console.log(`API address for the phone: ${apiUrl}`);
 
   if (!values['server-only']) {
     const hostArguments = API_HOST === LOOPBACK ? ['--localhost'] : [];
