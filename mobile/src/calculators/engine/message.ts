@@ -14,10 +14,7 @@ export function createMessage(key: ToolTextKey, values?: Message['values']): Mes
   return { key, values };
 }
 
-function formatValue(value: MessageValue): string | number {
-  if (typeof value !== 'object') {
-    return value;
-  }
+export function formatFigure(value: Quantity | Message): string {
   return 'key' in value ? formatMessage(value) : formatQuantity(value);
 }
 
@@ -27,7 +24,7 @@ export function formatMessage({ key, values }: Message): string {
   }
   const formattedValues: Record<string, string | number> = {};
   for (const [name, value] of Object.entries(values)) {
-    formattedValues[name] = formatValue(value);
+    formattedValues[name] = typeof value === 'object' ? formatFigure(value) : value;
   }
   return translateToolText(key, formattedValues);
 }

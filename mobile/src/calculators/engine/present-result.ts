@@ -3,7 +3,7 @@ import { translateToolText } from '../../i18n';
 import type { SuccessfulEvaluation } from './evaluate-tool';
 import { formatFieldDate, formatFieldNumberWithUnit } from './field-values';
 import type { Field, InputValue } from './fields';
-import { formatMessage, type Message } from './message';
+import { formatFigure, formatMessage, type Message } from './message';
 import { asMoney, formatQuantity, type Quantity } from './quantity';
 import type { BreakdownLine, CalculationResult, Chart } from './result';
 import type {
@@ -58,7 +58,7 @@ function presentHeadline({ tool, result }: SuccessfulEvaluation): ResultView['he
   const [outputKey, quantity] = firstOutput;
   return {
     label: formatOptionalMessage(result.headline?.label) ?? getOutputLabel(tool.id, outputKey),
-    value: formatQuantity(result.headline?.value ?? quantity),
+    value: formatFigure(result.headline?.value ?? quantity),
     caption: formatOptionalMessage(result.headline?.caption),
   };
 }

@@ -76,7 +76,7 @@ export interface CalculationResult {
   /** The tool's contract, labelled by `<tool>.outputs.<key>`. The first entry is the headline. */
   outputs: Readonly<Record<string, Quantity>>;
   /** Replaces the headline's label or value, or adds a caption below it. */
-  headline?: { label?: Message; value?: Quantity; caption?: Message };
+  headline?: { label?: Message; value?: Quantity | Message; caption?: Message };
   /** Up to three secondary figures in the result card. */
   highlights?: LabelledQuantity[];
   /** Up to five non-negative parts of a whole, drawn as one split bar in the result card. */

@@ -1,0 +1,39 @@
+import { roundMoney } from '../../formatting/decimal';
+import { TABLE_CATALOG } from '../../rate-pack/table-catalog';
+import { defineEnumField, defineMoneyField } from '../engine/fields';
+import { asMoney } from '../engine/quantity';
+import {
+  createDeductionLine,
+  createHighlight,
+  createInfoNote,
+  createMoneyLine,
+  createSummedSection,
+  describeRateOnBase,
+} from '../engine/result-builders';
+import { defineTool } from '../engine/tool';
+
+export const propertyTransferTaxTool = defineTool({
+  id: 'property-transfer-tax',
+  category: 'tax',
+  guideId: 'letting-property',
+  rateTableIds: ['property-transfer-tax'],
+  inputSchema: [
+    defineEnumField('assetType', TABLE_CATALOG['property-transfer-tax'].keys),
+    defineMoneyField('assetValue', { required: true }),
+  ],
+  calculateResult({ assetType, assetValue }, { rates }) {
+    const rate = rates.getFigure('property-transfer-tax', assetType);
+    const tax = roundMoney(assetValue.times(rate));
+    const netProceeds = asMoney(assetValue.minus(tax));
+    const lines = [
+      createMoneyLine('property-transfer-tax.fields.assetValue.label', assetValue),
+      createDeductionLine('terms.tax', tax, describeRateOnBase(assetValue, rate)),
+    ];
+    return {
+      outputs: { tax: asMoney(tax), netProceeds },
+      highlights: [createHighlight('property-transfer-tax.outputs.netProceeds', netProceeds)],
+      sections: [createSummedSection(lines, 'property-transfer-tax.outputs.netProceeds')],
+      notes: [createInfoNote('property-transfer-tax.familyTransfer')],
+    };
+  },
+});
