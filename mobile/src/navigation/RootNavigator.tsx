@@ -8,12 +8,14 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { AuthorityScreen } from '../screens/about/AuthorityScreen';
 import { RateChangesScreen } from '../screens/about/RateChangesScreen';
 import { SourcesScreen } from '../screens/about/SourcesScreen';
+import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { TaxCalendarScreen } from '../screens/calendar/TaxCalendarScreen';
 import { CategoryScreen } from '../screens/category/CategoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { GuideScreen } from '../screens/learn/GuideScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import type { RootStackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -45,6 +47,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Category" component={CategoryScreen} />
+      <Stack.Screen name="Calculator" component={CalculatorScreen} />
+      <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Authority" component={AuthorityScreen} />
       <Stack.Screen name="RateChanges" component={RateChangesScreen} />

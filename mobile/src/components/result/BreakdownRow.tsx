@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { LineView } from '../../calculators/engine/result-view';
-import { Amount, createStylesHook, RADII, SPACING, useIsNarrowLayout } from '../../design-system';
+import { Amount, createStylesHook, SPACING, useIsNarrowLayout } from '../../design-system';
+import { ProgressBar } from '../../design-system/charts/BarChart';
 import { formatLineText } from './line-text';
 import { MemoizedText } from './MemoizedText';
 
@@ -33,8 +34,8 @@ export const BreakdownRow = memo(function BreakdownRow({
         </MemoizedText>
       )}
       {fraction !== undefined && (
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${Math.min(fraction, 1) * 100}%` }]} />
+        <View style={styles.bar}>
+          <ProgressBar fraction={fraction} color="copper" height={BAR_HEIGHT} />
         </View>
       )}
     </View>
@@ -55,17 +56,6 @@ const useStyles = createStylesHook(({ colors }) => {
     label: { flexGrow: 1, flexBasis: MINIMUM_LABEL_WIDTH, paddingRight: SPACING.sm },
     amount: { maxWidth: '100%' },
     fullWidth: { width: '100%' },
-    track: {
-      width: '100%',
-      marginTop: 6,
-      borderRadius: RADII.pill,
-      backgroundColor: colors.surfaceRaised,
-    },
-    fill: {
-      minWidth: BAR_HEIGHT,
-      height: BAR_HEIGHT,
-      borderRadius: RADII.pill,
-      backgroundColor: colors.copper,
-    },
+    bar: { width: '100%', marginTop: 6 },
   };
 });

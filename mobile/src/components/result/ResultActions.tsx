@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, type RefObject, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { RawInputs } from '../../calculators/engine/fields';
 import type { ResultView } from '../../calculators/engine/result-view';
 import { BottomBar, Button, showToast, useIsNarrowLayout } from '../../design-system';
+import { useLatestRef } from '../../hooks/use-latest-ref';
 import { translate } from '../../i18n';
 import { useServices } from '../../services/services-context';
 import type { WriteOutcome } from '../../services/versioned-storage';
@@ -116,10 +117,7 @@ const ActionBar = memo(function ActionBar({
 
 /** The Share and Save footer. Its buttons do not render again when `result` changes. */
 export function ResultActions({ result, ...barProps }: ResultActionsProps): ReactElement {
-  const resultRef = useRef(result);
-  useLayoutEffect(() => {
-    resultRef.current = result;
-  }, [result]);
+  const resultRef = useLatestRef(result);
   return <ActionBar {...barProps} resultRef={resultRef} hasResult={result !== null} />;
 }
 

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { formatFieldNumber } from '../../calculators/engine/field-values';
+import { formatMessage } from '../../calculators/engine/message';
+import type { FieldState } from '../../calculators/engine/resolve-inputs';
+import { findFieldHelp, getFieldLabel } from '../../calculators/engine/tool-text';
+import { translate } from '../../i18n';
+import { ChoiceInput } from './ChoiceInput';
+import { DateInput } from './DateInput';
+import type { FormValues } from './form-values';
+import { NumberInput } from './NumberInput';
+import { SwitchInput } from './SwitchInput';
+import type { FieldFocus } from './use-field-focus';
+
+interface FormFieldOwnProps {
+  toolId: string;
+  control: Control<FormValues>;
+  focus: FieldFocus;
+  state: FieldState;
+  error: string | undefined;
+  /** True if the field's value, or its lack of one, prevents a result. */
+  isBlocking: boolean;
+}
+
+/** Reduces a `FieldState`, which is new on each keystroke, to the props of a memoised input. */
+export function FormField({
+  state,
+  focus,
+  isBlocking,
+  ...ownProps
+}: FormFieldOwnProps): ReactElement {
+  const { field, value } = state;
+  const props = {
+    ...ownProps,
+    label: getFieldLabel(ownProps.toolId, field.key),
+    help: state.help ? formatMessage(state.help) : findFieldHelp(ownProps.toolId, field.key),
+  };
+  const textValue = typeof value === 'string' ? value : undefined;
+  switch (field.type) {
+    case 'enum':
+      return <ChoiceInput {...props} field={field} value={textValue} />;
+    case 'date':
+      return <DateInput {...props} field={field} value={textValue} />;
+    case 'bool':
+      return <SwitchInput {...props} field={field} value={value === true} />;
+    default: {
+      const isNumeric = typeof value === 'number' || typeof value === 'object';
+      const isOptional = !field.required && !isBlocking;
+      return (
+        <NumberInput
+          {...props}
+          field={field}
+          focus={focus}
+          valueText={isNumeric ? formatFieldNumber(field, value) : undefined}
+          placeholder={isOptional ? translate('calculator.form.optional') : undefined}
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { BoolField } from '../../calculators/engine/fields';
+import { Notice, SwitchRow } from '../../design-system';
+import type { FormFieldProps } from './form-values';
+
+export const SwitchInput = memo(function SwitchInput({
+  field,
+  control,
+  label,
+  help,
+  error,
+  value,
+}: FormFieldProps<BoolField> & { value: boolean }) {
+  const { onChange } = useController({ name: field.key, control }).field;
+  return (
+    <>
+      <SwitchRow label={label} help={help} value={value} onChange={onChange} />
+      {error !== undefined && <Notice tone="error" message={error} />}
+    </>
+  );
+});

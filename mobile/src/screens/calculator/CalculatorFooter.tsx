@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect } from 'react';
+
+import type { FieldState } from '../../calculators/engine/resolve-inputs';
+import { getToolTitle } from '../../calculators/engine/tool-text';
+import type { FieldFocus } from '../../components/fields/use-field-focus';
+import { ResultActions } from '../../components/result/ResultActions';
+import { useIsKeyboardVisible } from '../../design-system';
+import { useCalculation } from './calculation-context';
+import { KeyboardBar } from './KeyboardBar';
+
+/** Returns the next text field in the same group: up front, or under More options. */
+function findNextKey(states: FieldState[], focusedKey: string | undefined): string | undefined {
+  const textFields = states.flatMap(({ field }) => ('unit' in field ? field : []));
+  const index = textFields.findIndex(({ key }) => key === focusedKey);
+  const focusedField = textFields[index];
+  return (
+    focusedField &&
+    textFields.slice(index + 1).find(({ isAdvanced }) => !isAdvanced === !focusedField.isAdvanced)
+      ?.key
+  );
+}
+
+/** Share and Save or, while the keyboard is open, the headline. */
+export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement {
+  const { evaluation, inputs, view, status, focusedKey } = useCalculation();
+  const toolId = evaluation.tool.id;
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // Android's back button closes the keyboard but leaves the focus in the field.
+  useEffect(() => {
+    if (!isKeyboardVisible) focus.blurFocusedField();
+  }, [focus, isKeyboardVisible]);
+
+  return (
+    <>
+      {isKeyboardVisible && (
+        <KeyboardBar
+          headline={view?.headline}
+          message={status?.detail ?? status?.message}
+          focus={focus}
+          nextKey={findNextKey(evaluation.fields, focusedKey)}
+        />
+      )}
+      <ResultActions
+        toolId={toolId}
+        title={getToolTitle(toolId)}
+        result={view && { inputs, view }}
+        isHidden={isKeyboardVisible}
+      />
+    </>
+  );
+}

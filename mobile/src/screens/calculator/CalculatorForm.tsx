@@ -1,0 +1,114 @@
+import { Fragment, type ReactElement, type Ref, useCallback, useMemo, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { FieldState } from '../../calculators/engine/resolve-inputs';
+import type { Preset } from '../../calculators/engine/tool';
+import { getPresetsLabel } from '../../calculators/engine/tool-text';
+import { COLUMN_GAP, findPairedKeys } from '../../components/fields/field-layout';
+import type { FormValues } from '../../components/fields/form-values';
+import { FormField } from '../../components/fields/FormField';
+import { PresetChips } from '../../components/fields/PresetChips';
+import type { FieldFocus } from '../../components/fields/use-field-focus';
+import { SPACING, useScaledContentWidth } from '../../design-system';
+import { RateReader } from '../../rate-pack/rate-reader';
+import { useCalculation } from './calculation-context';
+import { MoreOptionsButton } from './MoreOptionsButton';
+
+interface CalculatorFormProps extends Pick<UseFormReturn<FormValues>, 'control' | 'setValue'> {
+  ref: Ref<View>;
+  focus: FieldFocus;
+}
+
+export function CalculatorForm({
+  ref,
+  control,
+  setValue,
+  focus,
+}: CalculatorFormProps): ReactElement {
+  const { evaluation, inputs, fieldErrors } = useCalculation();
+  const { tool, fields, errors } = evaluation;
+  const { pack, date } = evaluation.rates;
+  const scaledWidth = useScaledContentWidth();
+
+  const presets = useMemo(
+    () => tool.getPresets?.(new RateReader(pack, date)) ?? [],
+    [tool, pack, date],
+  );
+  const firstPresetField = fields.find(({ field }) =>
+    presets.some((preset) => field.key in preset.inputs),
+  );
+  const selectedPresetIndex = presets.findIndex((preset) =>
+    Object.entries(preset.inputs).every(([key, value]) => inputs[key] === value),
+  );
+  const applyPreset = useCallback(
+    (preset: Preset) =>
+      Object.entries(preset.inputs).forEach(([key, value]) => setValue(key, value ?? null)),
+    [setValue],
+  );
+
+  const advancedFields = fields.filter(({ field }) => field.isAdvanced);
+  const changedCount = advancedFields.filter(({ isEmpty }) => !isEmpty).length;
+  // A default that mirrors an empty field is "Required" too, but is not the field to correct.
+  const hasAdvancedError = advancedFields.some(({ field, isEmpty }) => {
+    const error = errors?.[field.key];
+    return error && (!isEmpty || Object.keys(errors).length === 1);
+  });
+  const [isExpanded, setIsExpanded] = useState(changedCount > 0);
+  if (hasAdvancedError && !isExpanded) {
+    setIsExpanded(true);
+  }
+
+  function renderFields(states: FieldState[]): ReactElement[] {
+    const pairedKeys = findPairedKeys(
+      tool.id,
+      states.map(({ field }) => field),
+      scaledWidth,
+    );
+    return states.map((state) => {
+      const { key } = state.field;
+      return (
+        <Fragment key={key}>
+          {state === firstPresetField && (
+            <PresetChips
+              label={getPresetsLabel(tool.id)}
+              presets={presets}
+              selectedIndex={selectedPresetIndex}
+              onSelect={applyPreset}
+            />
+          )}
+          <View style={pairedKeys.includes(key) ? styles.halfWidth : styles.fullWidth}>
+            <FormField
+              toolId={tool.id}
+              control={control}
+              focus={focus}
+              state={state}
+              error={fieldErrors[key]}
+              isBlocking={errors?.[key] !== undefined}
+            />
+          </View>
+        </Fragment>
+      );
+    });
+  }
+
+  return (
+    <View ref={ref} style={styles.form}>
+      {renderFields(fields.filter(({ field }) => !field.isAdvanced))}
+      {advancedFields.length > 0 && (
+        <MoreOptionsButton
+          isExpanded={isExpanded}
+          changedCount={changedCount}
+          onChange={setIsExpanded}
+        />
+      )}
+      {isExpanded && renderFields(advancedFields)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: SPACING.md },
+  fullWidth: { width: '100%' },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+});
