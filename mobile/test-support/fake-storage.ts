@@ -1,3 +1,4 @@
+import { encodeEnvelope } from '../src/services/storage-envelope';
 import type { KeyValueStorage } from '../src/services/types';
 
 const MAXIMUM_READABLE_BYTES = 2 * 1024 * 1024;
@@ -18,6 +19,11 @@ export class FakeStorage implements KeyValueStorage {
 
   constructor(entries: Iterable<readonly [string, string]> = []) {
     this.entries = new Map(entries);
+  }
+
+  /** Stores `values` by key, each in its envelope, without recording an operation. */
+  seedValues(values: Record<string, unknown>): void {
+    Object.entries(values).forEach(([key, value]) => this.entries.set(key, encodeEnvelope(value)));
   }
 
   failOperations(type: StorageOperation['type']): void {

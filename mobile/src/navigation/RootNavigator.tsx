@@ -14,6 +14,7 @@ import { CategoryScreen } from '../screens/category/CategoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { GuideScreen } from '../screens/learn/GuideScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
+import { SavedResultScreen } from '../screens/saved/SavedResultScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import type { RootStackParamList, TabParamList } from './routes';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen name="SavedResult" component={SavedResultScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Authority" component={AuthorityScreen} />
       <Stack.Screen name="RateChanges" component={RateChangesScreen} />

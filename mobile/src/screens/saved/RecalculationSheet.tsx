@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+
+import type { ResultView } from '../../calculators/engine/result-view';
+import { ChangeRow } from '../../components/ChangeRow';
+import { ResultCard } from '../../components/result/ResultCard';
+import { ResultNote } from '../../components/result/ResultNote';
+import { BottomSheet, Button, ListCard, Notice, Text } from '../../design-system';
+import { translate } from '../../i18n';
+import type { Recalculation } from './recalculation';
+import { diffResults, type LineChange } from './result-diff';
+
+interface RecalculationSheetProps {
+  isVisible: boolean;
+  savedView: ResultView;
+  recalculation: Recalculation;
+  onOpenCalculator: () => void;
+  onClose: () => void;
+}
+
+export function RecalculationSheet({
+  isVisible,
+  savedView,
+  recalculation,
+  onOpenCalculator,
+  onClose,
+}: RecalculationSheetProps): ReactElement {
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={translate('saved.recalculation.title')}
+      onClose={onClose}
+    >
+      {'view' in recalculation ? (
+        <Comparison savedView={savedView} currentView={recalculation.view} />
+      ) : (
+        <Notice
+          tone="warning"
+          title={translate('saved.recalculation.refused')}
+          message={recalculation.refusal}
+        />
+      )}
+      <Text variant="caption" color="textSecondary">
+        {translate('saved.recalculation.kept')}
+      </Text>
+      <Button label={translate('saved.recalculation.openCalculator')} onPress={onOpenCalculator} />
+    </BottomSheet>
+  );
+}
+
+function Comparison({
+  savedView,
+  currentView,
+}: {
+  savedView: ResultView;
+  currentView: ResultView;
+}): ReactElement {
+  const changes = diffResults(savedView, currentView);
+  const { value } = savedView.headline;
+  const caption =
+    value === currentView.headline.value
+      ? translate('saved.recalculation.sameValue')
+      : translate('saved.recalculation.previousValue', { value });
+  const headline = { ...currentView.headline, caption };
+  const addedNotes = currentView.notes.filter(({ text }) =>
+    savedView.notes.every((note) => note.text !== text),
+  );
+  return (
+    <>
+      <ResultCard view={{ ...currentView, headline, shares: [], highlights: [] }} />
+      {changes.length === 0 ? (
+        <Notice
+          icon="checkmark-circle-outline"
+          message={translate('saved.recalculation.unchanged')}
+        />
+      ) : (
+        <ListCard>
+          {changes.map((change, index) => (
+            <ChangeRow key={index} change={change} detail={describeContext(change)} />
+          ))}
+        </ListCard>
+      )}
+      {addedNotes.map((note) => (
+        <ResultNote key={note.text} {...note} />
+      ))}
+    </>
+  );
+}
+
+function describeContext({
+  sectionTitle,
+  previousWorking: working,
+}: LineChange): string | undefined {
+  return working === undefined
+    ? sectionTitle
+    : translate('saved.recalculation.previousWorking', { working });
+}
