@@ -1,10 +1,9 @@
 import { formatDate } from '../../formatting/dates';
-import { Decimal } from '../../formatting/decimal';
 import { MissingRateError, RateReader } from '../../rate-pack/rate-reader';
 import { listRevisions } from '../../rate-pack/revisions';
 import type { RawInputs } from './fields';
 import { createMessage, type Message } from './message';
-import type { Quantity } from './quantity';
+import { isWithinResultLimit } from './quantity';
 import { type FieldState, isRawValueEmpty, resolveInputs } from './resolve-inputs';
 import type { CalculationResult, Note } from './result';
 import {
@@ -36,13 +35,6 @@ interface FailedEvaluation extends BaseEvaluation {
 }
 
 export type Evaluation = SuccessfulEvaluation | FailedEvaluation;
-
-/** Results are at most K999,999,999,999,999.99. */
-const RESULT_LIMIT = new Decimal('1e15');
-
-function isWithinLimit({ value }: Quantity): boolean {
-  return value.absoluteValue().lessThan(RESULT_LIMIT);
-}
 
 function describeMissingRate({ table, date }: MissingRateError, fields: FieldState[]): InputError {
   const dateField = fields.find(({ field, value }) => field.type === 'date' && value === date);
@@ -82,7 +74,7 @@ export function evaluateTool(
     }
     throw error;
   }
-  if (!Object.values(result.outputs).every(isWithinLimit)) {
+  if (!Object.values(result.outputs).every(isWithinResultLimit)) {
     return {
       tool,
       fields,

@@ -59,6 +59,13 @@ export function asRate(fraction: Decimal): Quantity {
   return quantity;
 }
 
+/** Results are at most K999,999,999,999,999.99. */
+const RESULT_LIMIT = new Decimal('1e15');
+
+export function isWithinResultLimit({ value }: Quantity): boolean {
+  return value.absoluteValue().lessThan(RESULT_LIMIT);
+}
+
 /** Returns the figure as a plain decimal string, without unit or grouping. */
 export function formatPlainQuantity({ unit, value }: Quantity): string {
   const [minimumDecimals, maximumDecimals] = UNIT_DECIMALS[unit];

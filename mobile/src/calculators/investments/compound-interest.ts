@@ -1,0 +1,88 @@
+import { MONTHS_PER_YEAR } from '../../formatting/dates';
+import { HUNDRED, ONE, roundMoney } from '../../formatting/decimal';
+import {
+  defineEnumField,
+  defineMoneyField,
+  definePercentField,
+  defineTermField,
+} from '../engine/fields';
+import { createMessage } from '../engine/message';
+import { asMoney, asMonths, asTypedRate } from '../engine/quantity';
+import {
+  createHighlight,
+  createInfoNote,
+  createMoneyLine,
+  createNextTool,
+  createSummedSection,
+} from '../engine/result-builders';
+import { defineTool } from '../engine/tool';
+import { calculatePeriodFactor, raiseToFraction } from './growth';
+import {
+  createDepositLines,
+  createGrowthChart,
+  createSavingsShares,
+  projectPlan,
+  sumDeposits,
+} from './savings-plan';
+
+const PERIODS_PER_YEAR = { monthly: 12, quarterly: 4, annually: 1 } as const;
+const SHOWN_RATE_DECIMALS = 6;
+
+export const compoundInterestTool = defineTool({
+  id: 'compound-interest',
+  category: 'investments',
+  guideId: 'growing-savings',
+  rateTableIds: [],
+  inputSchema: [
+    defineMoneyField('principal', { required: true, isPositive: true }),
+    defineMoneyField('monthlyDeposit'),
+    definePercentField('annualRate', { required: true, isHalfWidth: true }),
+    defineTermField('monthCount', { required: true, isHalfWidth: true }),
+    defineEnumField('compounding', ['monthly', 'quarterly', 'annually']),
+  ],
+  calculateResult({ principal, monthlyDeposit, annualRate, monthCount, compounding }) {
+    const periodsPerYear = PERIODS_PER_YEAR[compounding];
+    const periodFactor = calculatePeriodFactor(annualRate, periodsPerYear);
+    const monthlyFactor = raiseToFraction(periodFactor, 1, MONTHS_PER_YEAR / periodsPerYear);
+    const plan = { openingAmount: principal, monthlyDeposit, monthCount, monthlyFactor };
+    const futureValue = roundMoney(projectPlan(plan));
+    const totalDeposits = sumDeposits(plan);
+    const interest = futureValue.minus(totalDeposits);
+    const monthlyRate = monthlyFactor.minus(ONE).times(HUNDRED);
+    const interestWorking = createMessage('compound-interest.interestWorking', {
+      rate: asTypedRate(monthlyRate.toDecimalPlaces(SHOWN_RATE_DECIMALS)),
+    });
+    const yearCount = monthCount / MONTHS_PER_YEAR;
+    return {
+      outputs: {
+        futureValue: asMoney(futureValue),
+        totalDeposits: asMoney(totalDeposits),
+        interest: asMoney(interest),
+      },
+      headline: { label: createMessage('savings.balanceAfter', { term: asMonths(monthCount) }) },
+      highlights: [
+        createHighlight('savings.deposits', asMoney(totalDeposits)),
+        createHighlight('terms.interest', asMoney(interest)),
+      ],
+      shares: createSavingsShares(totalDeposits, interest),
+      sections: [
+        createSummedSection(
+          [
+            ...createDepositLines(plan),
+            createMoneyLine('terms.interest', interest, interestWorking),
+          ],
+          'compound-interest.outputs.futureValue',
+        ),
+      ],
+      chart: createGrowthChart(plan, futureValue),
+      notes: monthlyDeposit.isZero() ? [] : [createInfoNote('savings.monthEndNote')],
+      nextTool: Number.isInteger(yearCount)
+        ? createNextTool('inflation', 'compound-interest.nextTool', {
+            mode: 'future',
+            amount: totalDeposits,
+            yearCount,
+          })
+        : undefined,
+    };
+  },
+});

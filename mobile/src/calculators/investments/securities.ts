@@ -1,0 +1,78 @@
+import { formatDate } from '../../formatting/dates';
+import { type Decimal, HUNDRED, roundMoney } from '../../formatting/decimal';
+import type { RateReader } from '../../rate-pack/rate-reader';
+import { createMessage, type Message } from '../engine/message';
+import { asKwacha, asPricePerHundred, asRate } from '../engine/quantity';
+import type { BreakdownLine, Note } from '../engine/result';
+import {
+  createDeductionLine,
+  createMoneyLine,
+  createWarningNote,
+  describeRateOnBase,
+} from '../engine/result-builders';
+
+/** Bills and bonds are priced on a 365-day year, leap years included. */
+export const DAYS_PER_YEAR = 365;
+export const PRICE_DECIMALS = 4;
+export const SECURITY_TABLE_IDS = [
+  'withholding-tax-resident',
+  'handling-fee',
+  'minimum-bid',
+] as const;
+
+/** What is taken from one payment of interest. */
+export interface InterestDeductions {
+  tax: Decimal;
+  fee: Decimal;
+  netInterest: Decimal;
+  lines: BreakdownLine[];
+}
+
+export function calculateDeductions(interest: Decimal, rates: RateReader): InterestDeductions {
+  const taxRate = rates.getFigure('withholding-tax-resident', 'government-securities');
+  const feeRate = rates.getFigure('handling-fee');
+  const tax = roundMoney(interest.times(taxRate));
+  const fee = roundMoney(interest.times(feeRate));
+  return {
+    tax,
+    fee,
+    netInterest: interest.minus(tax).minus(fee),
+    lines: [
+      createDeductionLine('securities.withholdingTax', tax, describeRateOnBase(interest, taxRate)),
+      createDeductionLine('securities.handlingFee', fee, describeRateOnBase(interest, feeRate)),
+    ],
+  };
+}
+
+/** Returns the line of what `faceValue` costs at `price`, which is per K100 of face value. */
+export function createCostLine(faceValue: Decimal, price: Decimal): BreakdownLine {
+  return createMoneyLine(
+    'securities.cost',
+    roundMoney(faceValue.times(price).dividedBy(HUNDRED)),
+    createMessage('securities.costWorking', {
+      faceValue: asKwacha(faceValue),
+      price: asPricePerHundred(price),
+    }),
+  );
+}
+
+export function createMinimumBidNotes(faceValue: Decimal, rates: RateReader): Note[] {
+  if (rates.withoutRecording().getFigure('minimum-bid').lessThanOrEqualTo(faceValue)) {
+    return [];
+  }
+  const minimum = asKwacha(rates.getFigure('minimum-bid'));
+  return [createWarningNote('securities.minimumBidNote', { minimum })];
+}
+
+/** Quotes the latest auction's figure for `tenor`, with that figure's own date. */
+export function describeAuctionRate(
+  tableId: 'treasury-bill-yields' | 'bond-yields' | 'bond-coupons',
+  tenor: string,
+  rates: RateReader,
+): Message | undefined {
+  const rate = rates.findScale(tableId, tenor)?.[0]?.figure;
+  const date = rates.findRow(tableId, tenor)?.asOf ?? rates.getRevision(tableId).asOf;
+  return (
+    rate && createMessage('securities.auctionHelp', { rate: asRate(rate), date: formatDate(date) })
+  );
+}
