@@ -4,11 +4,11 @@ import re
 from datetime import date, datetime
 from typing import Any
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError, fields, validate
 
 DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}", re.ASCII)
 TIMESTAMP_PATTERN = re.compile(
-    r"\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d{1,9})?(Z|[+-]\d{2}:\d{2})", re.ASCII
+    r"\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d{1,9})?(Z|[+-]\d{2}:[0-5]\d)", re.ASCII
 )
 
 
@@ -37,6 +37,15 @@ class JsonTimestamp(fields.DateTime):
         if not isinstance(value, str) or not TIMESTAMP_PATTERN.fullmatch(value):
             raise ValidationError("Must be a time, written as YYYY-MM-DDThh:mm:ssZ.")
         return super()._deserialize(value, attr, data, **kwargs)
+
+
+class PrintableRegexp(validate.Regexp):
+    """Also refuses unprintable characters, on which Python and JavaScript patterns disagree."""
+
+    def __call__(self, value: Any) -> Any:
+        if not value.isprintable():
+            raise ValidationError(self.error)
+        return super().__call__(value)
 
 
 def is_iso_date(value: object) -> bool:

@@ -59,24 +59,31 @@ def load_settings(environment: Mapping[str, str]) -> Settings:
     url_parts = urlsplit(public_url)
     if url_parts.scheme != "https" or not url_parts.netloc or url_parts.path:
         raise SettingsError(f"PUBLIC_URL must be an https origin with no path, not {public_url!r}.")
-    mail_security = environment.get("MAIL_SECURITY", "starttls")
-    if mail_security not in MAIL_SECURITY_MODES:
-        raise SettingsError(
-            f"MAIL_SECURITY must be one of {', '.join(MAIL_SECURITY_MODES)}, not {mail_security!r}."
-        )
     return Settings(
         database_url=environment["DATABASE_URL"],
         redis_url=environment["REDIS_URL"],
         secret_key=environment["SECRET_KEY"],
         public_url=public_url,
-        mail_server=environment["MAIL_SERVER"],
-        mail_default_sender=environment["MAIL_DEFAULT_SENDER"],
-        mail_port=_read_integer(environment, "MAIL_PORT", default=587),
-        mail_security=mail_security,
-        mail_username=environment.get("MAIL_USERNAME"),
-        mail_password=environment.get("MAIL_PASSWORD"),
         trusted_proxy_count=_read_integer(environment, "TRUSTED_PROXY_COUNT", default=1),
+        **load_mail_settings(environment),
     )
+
+
+def load_mail_settings(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Read the `mail_*` arguments of Settings from `environment`."""
+    mail_security = environment.get("MAIL_SECURITY") or "starttls"
+    if mail_security not in MAIL_SECURITY_MODES:
+        raise SettingsError(
+            f"MAIL_SECURITY must be one of {', '.join(MAIL_SECURITY_MODES)}, not {mail_security!r}."
+        )
+    return {
+        "mail_server": environment.get("MAIL_SERVER") or None,
+        "mail_default_sender": environment["MAIL_DEFAULT_SENDER"],
+        "mail_port": _read_integer(environment, "MAIL_PORT", default=587),
+        "mail_security": mail_security,
+        "mail_username": environment.get("MAIL_USERNAME"),
+        "mail_password": environment.get("MAIL_PASSWORD"),
+    }
 
 
 def _read_integer(environment: Mapping[str, str], name: str, default: int) -> int:

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import Flask, current_app, redirect, request, url_for
+from flask import Flask, abort, current_app, redirect, request, url_for
 from flask_login import current_user
 from werkzeug import Response
 
@@ -11,6 +11,7 @@ from ngwee.audiences import is_console_request
 from ngwee.extensions import csrf, login_manager
 from ngwee.operators.accounts import find_active_session
 from ngwee.operators.models import Operator
+from ngwee.schema_fields import is_storable_text
 
 View = TypeVar("View", bound=Callable[..., Any])
 
@@ -55,6 +56,8 @@ def guard_console_request() -> Response | None:
     if not is_anonymous_allowed and not current_user.is_authenticated:
         next_path = request.full_path.rstrip("?") if request.method == "GET" else None
         return redirect(url_for("accounts.sign_in", next=next_path))
+    if not is_storable_text(request.path):
+        abort(404)
     if upload_limit := get_upload_limit():
         request.max_content_length = upload_limit + FORM_OVERHEAD_BYTES
     csrf.protect()

@@ -2,7 +2,7 @@
 
 from marshmallow import INCLUDE, Schema, fields, validate
 
-from ngwee.schema_fields import JsonDate, JsonNumber, JsonTimestamp
+from ngwee.schema_fields import JsonDate, JsonNumber, JsonTimestamp, PrintableRegexp
 
 SCHEMA_VERSION = 1
 MAX_NUMBER = 1_000_000_000
@@ -37,9 +37,7 @@ class RateRowSchema(OpenSchema):
 class RateRevisionSchema(OpenSchema):
     as_of = JsonDate(data_key="asOf", required=True)
     rows = fields.List(fields.Nested(RateRowSchema), required=True, validate=NOT_EMPTY)
-    source_ids = fields.List(
-        fields.String(), data_key="sourceIds", required=True, validate=NOT_EMPTY
-    )
+    source_ids = fields.List(fields.String(), data_key="sourceIds", required=True)
     verification_status = fields.String(
         data_key="verificationStatus", validate=validate.OneOf(VERIFICATION_STATUSES)
     )
@@ -66,8 +64,8 @@ class SourceSchema(OpenSchema):
     title = fields.String(required=True, validate=NOT_EMPTY)
     url = fields.String(
         required=True,
-        validate=validate.Regexp(
-            r"^https://[^\s/]+\S*$", error="Must be a link that starts with https://."
+        validate=PrintableRegexp(
+            r"^https://[^\s/]\S*$", error="Must be a link that starts with https://."
         ),
     )
 
@@ -76,7 +74,7 @@ class IndicatorPointSchema(OpenSchema):
     indicator = fields.String(required=True, validate=NOT_EMPTY)
     period = fields.String(
         required=True,
-        validate=validate.Regexp(
+        validate=PrintableRegexp(
             r"^[0-9]{4}-[0-9]{2}(-[0-9]{2})?$", error="Must be written as YYYY-MM or YYYY-MM-DD."
         ),
     )
@@ -102,7 +100,7 @@ class RatePackSchema(OpenSchema):
     )
     version = fields.String(
         required=True,
-        validate=validate.Regexp(VERSION_PATTERN, error="Must be written as YYYY.MM.DD.NN."),
+        validate=PrintableRegexp(VERSION_PATTERN, error="Must be written as YYYY.MM.DD.NN."),
     )
     effective_date = JsonDate(data_key="effectiveDate", required=True)
     fetched_at = JsonTimestamp(data_key="fetchedAt", required=True)
