@@ -1,4 +1,8 @@
-import { runTool } from '../../../test-support/run-tool';
+import fc from 'fast-check';
+
+import { createNewerPack, getRow } from '../../../test-support/pack-fixtures';
+import { presentTool, runTool } from '../../../test-support/run-tool';
+import { NGWEE } from '../../formatting/decimal';
 import { vatTool } from './vat';
 
 test.each([
@@ -27,4 +31,24 @@ test('refuses an invoice date before the first known rate', () => {
   expect(runTool(vatTool, { amount: '100', invoiceDate: '2008-01-24' }).errors).toEqual({
     invoiceDate: 'We have no figures before 25 Jan 2008 for: VAT rate',
   });
+});
+
+test('takes the rate of its result and its label from the pack', () => {
+  const pack = createNewerPack((newerPack) => {
+    getRow(newerPack, 'vat').rate = 0.2;
+  });
+  expect(presentTool(vatTool, { amount: '100' }, { pack }).headline).toEqual({
+    label: 'VAT at 20%',
+    value: 'K20.00',
+  });
+});
+
+test('round-trips from net to gross and back', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 0, max: 2_000_000_000 }), (ngwee) => {
+      const { net, gross } = runTool(vatTool, { amount: NGWEE.times(ngwee).toFixed() }).outputs;
+      expect(runTool(vatTool, { amount: gross, mode: 'inclusive' }).outputs.net).toBe(net);
+    }),
+    { seed: 1 },
+  );
 });
