@@ -94,3 +94,8 @@ export function formatWeekdayAndDate(date: string): string {
 export function formatShortMonthAndYear(period: string): string {
   return `${formatShortMonth(period)} ${getYear(period)}`;
 }
+
+/** Formats a date, or a `YYYY-MM` period as its month. */
+export function formatPeriod(period: string): string {
+  return isIsoDate(period) ? formatDate(period) : formatMonth(period);
+}

@@ -11,10 +11,13 @@ import { SourcesScreen } from '../screens/about/SourcesScreen';
 import { CalculatorScreen } from '../screens/calculator/CalculatorScreen';
 import { TaxCalendarScreen } from '../screens/calendar/TaxCalendarScreen';
 import { CategoryScreen } from '../screens/category/CategoryScreen';
+import { ExchangeRatesScreen } from '../screens/exchange-rates/ExchangeRatesScreen';
+import { FuelScreen } from '../screens/fuel/FuelScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { GuideScreen } from '../screens/learn/GuideScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { SavedResultScreen } from '../screens/saved/SavedResultScreen';
+import { MarketsScreen } from '../screens/markets/MarketsScreen';
 import { SavedScreen } from '../screens/saved/SavedScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import type { RootStackParamList, TabParamList } from './routes';
@@ -31,6 +34,7 @@ function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Markets" component={MarketsScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Learn" component={LearnScreen} />
       <Tab.Screen name="About" component={AboutScreen} />
@@ -51,6 +55,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Calculator" component={CalculatorScreen} />
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="SavedResult" component={SavedResultScreen} />
+      <Stack.Screen name="ExchangeRates" component={ExchangeRatesScreen} />
+      <Stack.Screen name="Fuel" component={FuelScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Authority" component={AuthorityScreen} />
       <Stack.Screen name="RateChanges" component={RateChangesScreen} />

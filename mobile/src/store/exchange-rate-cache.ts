@@ -7,6 +7,7 @@ import { CACHE_KEY_PREFIX } from '../services/versioned-storage';
 
 export const HISTORY_RANGES = ['1M', '1Y', '5Y', 'all'] as const;
 export type HistoryRange = (typeof HISTORY_RANGES)[number];
+export const DEFAULT_HISTORY_RANGE: HistoryRange = '1Y';
 
 export const LATEST_RATES_KEY = `${CACHE_KEY_PREFIX}fx/latest`;
 
@@ -97,7 +98,7 @@ export function toLatestRates(reply: LatestReply, etag: string | null, now: Date
   return { rows, importedAt: reply.fetchedAt, etag };
 }
 
-function getNewestDate({ rows }: LatestRates): string {
+export function getNewestDate({ rows }: LatestRates): string {
   return rows.reduce((newestDate, { date }) => (date > newestDate ? date : newestDate), '');
 }
 
@@ -126,4 +127,10 @@ export function mergeLatestRates(
     return (row && row.date >= (cachedRow?.date ?? '') ? row : cachedRow) ?? [];
   });
   return { ...incoming, rows };
+}
+
+export function toHistorySeries(
+  history: RateHistory | undefined,
+): { date: string; value: number }[] {
+  return history?.points.map(([date, value]) => ({ date, value })) ?? [];
 }

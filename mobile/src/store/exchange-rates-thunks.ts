@@ -193,3 +193,14 @@ export function refreshHistoryIfStale(
     }
   };
 }
+
+/** Requests the latest rates and one range, whatever their age. Returns whether the rates came. */
+export function refreshRatesAndHistory(
+  currency: Currency,
+  range: HistoryRange,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    await Promise.all([dispatch(refreshLatestRates()), dispatch(refreshHistory(currency, range))]);
+    return selectLatestStatus(getState()) === 'succeeded';
+  };
+}

@@ -14,6 +14,7 @@ import {
   findCurrency,
   formatExchangeRate,
   formatForeignMoney,
+  formatRateCredit,
   getCurrencyText,
 } from './currencies';
 
@@ -41,7 +42,6 @@ export interface Conversion extends DatedRate {
 }
 
 const DEFAULT_INPUTS: ConversionInputs = { currency: 'USD', direction: 'to-kwacha', amount: '100' };
-const MAXIMUM_RATE_DECIMALS = 8;
 
 export const AMOUNT_FIELDS: Readonly<Record<ConversionDirection, NumericField>> = {
   'to-kwacha': defineMoneyField('amount', { unit: 'foreignCurrency' }),
@@ -107,7 +107,7 @@ export function presentConversion(conversion: Conversion, pack: RatePack): Resul
     : getCurrencyText(currency, 'plural');
   const working = translateToolText(isToKwacha ? 'working.product' : 'working.quotient', {
     left: amountText,
-    right: formatMoney(rate, 4, MAXIMUM_RATE_DECIMALS),
+    right: formatExchangeRate(rate),
   });
   return {
     inputs: [
@@ -127,7 +127,7 @@ export function presentConversion(conversion: Conversion, pack: RatePack): Resul
     ],
     shares: [],
     sections: [{ lines: [{ label: working, value, isEquation: true }] }],
-    notes: [{ tone: 'info', text: translate('exchangeRates.credit') }],
+    notes: [{ tone: 'info', text: formatRateCredit([currency]) }],
     sources: listExchangeRateSources(pack, date),
   };
 }

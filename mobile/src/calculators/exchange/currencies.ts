@@ -29,3 +29,9 @@ export function formatForeignMoney(currency: Currency, amount: Decimal): string 
 export function formatExchangeRate(rate: Decimal | number): string {
   return formatMoney(rate, RATE_DECIMALS);
 }
+
+/** Returns the attribution that goes with the rates of `currencies`. */
+export function formatRateCredit(currencies: readonly Currency[]): string {
+  const credit = translate('exchangeRates.credit');
+  return currencies.includes('CNY') ? `${credit} ${translate('exchangeRates.yuanCredit')}` : credit;
+}

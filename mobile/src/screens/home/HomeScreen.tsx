@@ -25,6 +25,7 @@ import { translate } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
 import { CategoryGrid } from './CategoryGrid';
+import { MarketStrip } from './MarketStrip';
 import { PinnedSection } from './PinnedSection';
 import { SearchResults } from './SearchResults';
 
@@ -48,6 +49,7 @@ const Overview = memo(function Overview({ scrollRef }: ComponentProps<typeof Pin
   return (
     <>
       <PinnedSection scrollRef={scrollRef} />
+      <MarketStrip />
 
       <SectionHeader title={translate('home.allTools')} />
       <CategoryGrid />

@@ -1,0 +1,108 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import {
+  type ConversionInputs,
+  convertAmount,
+  presentConversion,
+  toConversionInputs,
+} from '../../calculators/exchange/conversion';
+import type { Currency } from '../../calculators/exchange/currencies';
+import { EXCHANGE_RATES_ID } from '../../catalog/catalog';
+import { PinButton } from '../../components/PinButton';
+import { ResultActions } from '../../components/result/ResultActions';
+import { showToast, StackScreen, useTheme } from '../../design-system';
+import { useKeyboardScroll } from '../../hooks/use-keyboard-scroll';
+import { translate } from '../../i18n';
+import type { RootScreenProps } from '../../navigation/routes';
+import { DEFAULT_HISTORY_RANGE, type HistoryRange } from '../../store/exchange-rate-cache';
+import { selectCachedExchangeRates } from '../../store/exchange-rates-slice';
+import { refreshRatesAndHistory } from '../../store/exchange-rates-thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActivePack } from '../../store/rate-pack-slice';
+import { Converter } from './Converter';
+import { CurrencyList } from './CurrencyList';
+import { RateCard } from './RateCard';
+import { RateReferences } from './RateReferences';
+import { useLiveRates } from './use-live-rates';
+
+export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const isLive = useLiveRates();
+  const { scrollRef, onLayout } = useKeyboardScroll();
+  const pack = useAppSelector(selectActivePack);
+  const cachedRates = useAppSelector(selectCachedExchangeRates);
+  const [inputs, setInputs] = useState(() => toConversionInputs(route.params?.inputs ?? {}));
+  const [range, setRange] = useState<HistoryRange>(DEFAULT_HISTORY_RANGE);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const { currency } = inputs;
+  const rate = cachedRates[currency];
+  const { conversion, error } = rate ? convertAmount(inputs, rate) : {};
+  const result = conversion ? { inputs, view: presentConversion(conversion, pack) } : null;
+  const title = translate('exchangeRates.title');
+
+  function changeInputs(changes: Partial<ConversionInputs>): void {
+    setInputs((previousInputs) => ({ ...previousInputs, ...changes }));
+  }
+
+  const selectCurrency = useCallback(
+    (nextCurrency: Currency) => {
+      setInputs((previousInputs) => ({ ...previousInputs, currency: nextCurrency }));
+      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    },
+    [isMotionReduced, scrollRef],
+  );
+
+  async function refreshRates(): Promise<void> {
+    setIsRefreshing(true);
+    const hasSucceeded = await dispatch(refreshRatesAndHistory(currency, range));
+    setIsRefreshing(false);
+    if (!hasSucceeded) {
+      showToast({ message: translate('exchangeRates.status.refreshFailed'), tone: 'error' });
+    }
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshRates()}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+  return (
+    <StackScreen
+      title={title}
+      headerAction={<PinButton toolId={EXCHANGE_RATES_ID} />}
+      footer={<ResultActions toolId={EXCHANGE_RATES_ID} title={title} result={result} />}
+      scrollRef={scrollRef}
+      scrollViewProps={{ refreshControl }}
+    >
+      <RateCard
+        currency={currency}
+        range={range}
+        isLive={isLive}
+        onCurrencyChange={selectCurrency}
+        onRangeChange={setRange}
+      />
+      <View onLayout={onLayout}>
+        <Converter
+          inputs={inputs}
+          conversion={conversion}
+          error={error}
+          isDisabled={!rate}
+          onChange={changeInputs}
+        />
+      </View>
+      {Object.keys(cachedRates).length > 0 && (
+        <CurrencyList selectedCurrency={currency} onSelect={selectCurrency} />
+      )}
+      <RateReferences />
+    </StackScreen>
+  );
+}
