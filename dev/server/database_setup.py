@@ -8,6 +8,7 @@ import flask_migrate
 from sqlalchemy import URL, Engine, NullPool, create_engine, text
 from sqlalchemy.exc import OperationalError
 
+from exchange_rate_seed import seed_exchange_rates
 from ngwee.operators.accounts import create_operator, find_operator
 from ngwee.rate_packs.pack_file import read_pack_file
 from ngwee.rate_packs.problems import InvalidPackError
@@ -41,6 +42,7 @@ def create_missing_database(url: URL) -> None:
 def migrate_and_seed() -> None:
     flask_migrate.upgrade()
     _seed_bundled_pack()
+    seed_exchange_rates()
     for login in json.loads(TEST_LOGINS_PATH.read_text()):
         if find_operator(login["email"]) is None:
             create_operator(login["email"], login["password"], SEED_ACTOR)

@@ -37,7 +37,7 @@ class SocketLimit:
 def init_sockets(app: Flask) -> None:
     app.extensions["event_listener"] = EventListener(app)
     # Any origin may open the public namespace. The console's checks a CSRF token instead.
-    SocketIO(
+    SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode="threading",
         transports=["websocket"],

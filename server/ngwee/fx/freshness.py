@@ -15,7 +15,7 @@ MAX_AGE_DAYS = 5
 class CurrencyStatus:
     currency: str
     name: str
-    newest_rate: ExchangeRate | None = None
+    newest_rate: ExchangeRate | None
 
     @property
     def age_days(self) -> int | None:
@@ -28,6 +28,6 @@ class CurrencyStatus:
 
 def list_currency_statuses() -> list[CurrencyStatus]:
     return [
-        CurrencyStatus(currency, name, *store.list_newest_rates(currency, 1))
+        CurrencyStatus(currency, name, store.find_newest_rate(currency))
         for currency, name in CURRENCY_NAMES.items()
     ]

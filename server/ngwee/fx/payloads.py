@@ -13,9 +13,11 @@ from ngwee.fx.thinning import thin_points
 
 def build_latest_payload() -> dict[str, Any] | None:
     """Return None when the store is empty."""
-    rate_pairs = [store.list_newest_rates(currency, 2) for currency in CURRENCIES]
-    newest_rates = [rates[0] for rates in rate_pairs if rates]
-    previous_rates = [rates[1] for rates in rate_pairs if len(rates) > 1]
+    # One query, so that an import that commits meanwhile cannot mix two days in the reply.
+    rates = store.list_newest_rates(count_per_currency=2)
+    rate_pairs = [[rate for rate in rates if rate.currency == currency] for currency in CURRENCIES]
+    newest_rates = [pair[0] for pair in rate_pairs if pair]
+    previous_rates = [pair[1] for pair in rate_pairs if len(pair) > 1]
     if not newest_rates:
         return None
     return {
@@ -29,9 +31,9 @@ def build_latest_payload() -> dict[str, Any] | None:
 
 def build_history_payload(currency: str, range_name: str) -> dict[str, Any]:
     """The range ends at the currency's newest stored date."""
-    newest_day = store.find_newest_day(currency)
+    newest = store.find_newest_rate(currency)
     month_count = RANGE_MONTH_COUNTS[range_name]
-    first_day = subtract_months(newest_day, month_count) if newest_day and month_count else date.min
+    first_day = subtract_months(newest.day, month_count) if newest and month_count else date.min
     points = thin_points(store.list_points(currency, first_day))
     return {"pair": currency, "points": [[day.isoformat(), float(rate)] for day, rate in points]}
 

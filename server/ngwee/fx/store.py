@@ -4,11 +4,24 @@ from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import delete, func, select, text, tuple_
+from sqlalchemy import (
+    ARRAY,
+    Date,
+    Numeric,
+    Text,
+    delete,
+    func,
+    literal,
+    select,
+    text,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from ngwee.clock import get_now
 from ngwee.extensions import db
+from ngwee.fx.currencies import CURRENCIES
 from ngwee.fx.importer.records import RateKey
 from ngwee.fx.models import ExchangeRate
 from ngwee.fx.thinning import Point
@@ -17,18 +30,28 @@ from ngwee.notifications import publish_event
 RATES_CHANGED_EVENT = "rates_changed"
 
 
-def list_newest_rates(currency: str, count: int, before: date = date.max) -> Sequence[ExchangeRate]:
-    """Return up to `count` rates dated before `before`, newest first."""
-    return db.session.scalars(
+def find_newest_rate(currency: str, before: date = date.max) -> ExchangeRate | None:
+    return db.session.scalar(
         select(ExchangeRate)
         .where(ExchangeRate.currency == currency, ExchangeRate.day < before)
         .order_by(ExchangeRate.day.desc())
-        .limit(count)
-    ).all()
+        .limit(1)
+    )
 
 
-def find_newest_day(currency: str) -> date | None:
-    return db.session.scalar(select(func.max(ExchangeRate.day)).filter_by(currency=currency))
+def list_newest_rates(count_per_currency: int) -> list[ExchangeRate]:
+    """Return the newest rates of every currency, newest first."""
+    statement = union_all(
+        *(
+            select(ExchangeRate)
+            .filter_by(currency=currency)
+            .order_by(ExchangeRate.day.desc())
+            .limit(count_per_currency)
+            for currency in CURRENCIES
+        )
+    )
+    rates = db.session.scalars(select(ExchangeRate).from_statement(statement))
+    return sorted(rates, key=lambda rate: rate.day, reverse=True)
 
 
 def list_points(currency: str, first_day: date) -> list[Point]:
@@ -60,18 +83,21 @@ def save_rates(rates: Sequence[tuple[RateKey, Decimal]], *, is_manual: bool) -> 
     """Insert or replace `rates`. Open screens are told when the transaction commits."""
     if not rates:
         return
-    statement = insert(ExchangeRate)
-    replaced_columns = ("zmw_per_unit", "is_manual", "stored_at")
-    shared_values = {"is_manual": is_manual, "stored_at": get_now()}
-    db.session.connection().execute(
+    # One statement over three arrays is several times faster than one statement per rate.
+    source = select(
+        func.unnest(literal([currency for (currency, _), _ in rates], ARRAY(Text))),
+        func.unnest(literal([day for (_, day), _ in rates], ARRAY(Date))),
+        func.unnest(literal([zmw_per_unit for _, zmw_per_unit in rates], ARRAY(Numeric))),
+        literal(is_manual),
+        literal(get_now()),
+    )
+    key_columns, value_columns = ["currency", "day"], ["zmw_per_unit", "is_manual", "stored_at"]
+    statement = insert(ExchangeRate).from_select(key_columns + value_columns, source)
+    db.session.execute(
         statement.on_conflict_do_update(
-            index_elements=[ExchangeRate.currency, ExchangeRate.day],
-            set_={name: statement.excluded[name] for name in replaced_columns},
-        ),
-        [
-            {"currency": currency, "day": day, "zmw_per_unit": zmw_per_unit, **shared_values}
-            for (currency, day), zmw_per_unit in rates
-        ],
+            index_elements=key_columns,
+            set_={name: statement.excluded[name] for name in value_columns},
+        )
     )
     _announce_change()
 

@@ -5,7 +5,7 @@ from collections.abc import Callable
 from datetime import timedelta
 
 from flask import render_template
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ngwee.clock import get_now
@@ -19,6 +19,7 @@ from ngwee.operators.accounts import list_enabled_emails
 logger = logging.getLogger(__name__)
 
 JOB_FINISHED_EVENT = "job_finished"
+JOB_LOCK_CLASS = 1
 MAX_ATTEMPT_COUNT = 3
 STALL_TIMEOUT = timedelta(hours=1)
 
@@ -40,24 +41,36 @@ def run_periodic_job(kind: JobKind, period: str, action: JobAction) -> None:
 
 
 def run_job(job_id: int, action: JobAction) -> None:
-    """Run `action` under the job's row lock, and commit its writes with the job's result."""
-    if not _start_attempt(job_id) or not (job := _lock_unfinished_job(job_id)):
-        return
-    try:
-        summary = action()
-        if summary is None:
-            db.session.delete(job)
-        else:
-            _finish_job(job, JobStatus.SUCCEEDED, summary)
+    """Run `action` unless the job has finished, and commit its writes with the job's result."""
+    # The lock has its own connection, because `action` may commit.
+    with db.engine.begin() as lock_connection:
+        lock_connection.execute(select(func.pg_advisory_xact_lock(JOB_LOCK_CLASS, job_id)))
+        job = _lock_unfinished_job(job_id)
+        if job is None:
+            return
+        if job.attempt_count >= MAX_ATTEMPT_COUNT:
+            fail_job(job_id, f"It was interrupted {MAX_ATTEMPT_COUNT} times.")
+            return
+        job.status = JobStatus.RUNNING
+        job.attempt_count += 1
         db.session.commit()
-    except DATABASE_OUTAGE_ERRORS:
-        raise  # The task retries.
-    except Exception as error:
-        logger.exception("Job %d failed", job_id)
-        db.session.rollback()
-        fail_job(
-            job_id, f"Stopped by an error ({type(error).__name__}). The server's log has more."
-        )
+        try:
+            _run_action(job, action)
+        except DATABASE_OUTAGE_ERRORS:
+            raise  # The task retries.
+        except Exception as error:
+            logger.exception("Job %d failed", job_id)
+            db.session.rollback()
+            fail_job(job_id, f"Stopped by an error ({type(error).__name__}). The log has more.")
+
+
+def _run_action(job: Job, action: JobAction) -> None:
+    summary = action()
+    if summary is None:
+        db.session.delete(job)
+    else:
+        _finish_job(job, JobStatus.SUCCEEDED, summary)
+    db.session.commit()
 
 
 def fail_job(job_id: int, reason: str) -> None:
@@ -84,24 +97,9 @@ def fail_stalled_jobs() -> None:
         fail_job(job_id, "It did not finish within an hour.")
 
 
-def _start_attempt(job_id: int) -> bool:
-    job = _lock_unfinished_job(job_id)
-    if job is None:
-        return False
-    if job.attempt_count >= MAX_ATTEMPT_COUNT:
-        fail_job(job_id, f"It was interrupted {MAX_ATTEMPT_COUNT} times.")
-        return False
-    job.status = JobStatus.RUNNING
-    job.attempt_count += 1
-    db.session.commit()
-    return True
-
-
 def _lock_unfinished_job(job_id: int) -> Job | None:
     return db.session.scalar(
-        select(Job)
-        .where(Job.id == job_id, Job.status.in_(UNFINISHED_STATUSES))
-        .with_for_update(key_share=True)
+        select(Job).where(Job.id == job_id, Job.status.in_(UNFINISHED_STATUSES)).with_for_update()
     )
 
 

@@ -1,7 +1,8 @@
 """Builders of small files in the two layouts that the importer reads."""
 
 import io
-from datetime import date
+from datetime import date, timedelta
+from math import sin
 
 from openpyxl import Workbook
 
@@ -40,3 +41,15 @@ def parse_file(content, stored_rates=None):
 
 def format_rates(batch):
     return sorted(f"{rate.day},{rate.currency},{rate.zmw_per_unit}" for rate in batch.rates)
+
+
+def build_daily_csv(day_count, currencies=("USD",)):
+    """A plain file of a slow wave, with a rate on each of `day_count` days from 2006-01-03."""
+    return build_plain_csv(
+        *(
+            f"{date(2006, 1, 3) + timedelta(days=index)},{currency},"
+            f"{12 + 8 * sin(index / 500) + sin(index) / 50:.4f}"
+            for index in range(day_count)
+            for currency in currencies
+        )
+    )

@@ -77,5 +77,5 @@ def _parse_words(words: str, day_month_formats: Sequence[str]) -> date | None:
     year_format = "%Y" if words[-4:].isdigit() else "%y"
     for day_month_format in day_month_formats:
         with suppress(ValueError):
-            return datetime.strptime(words, f"{day_month_format} {year_format}").date()
+            return datetime.strptime(words, f"{day_month_format} {year_format}").date()  # noqa: DTZ007
     return None
