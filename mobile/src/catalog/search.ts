@@ -1,4 +1,4 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 
 import type { RatePack } from '../api/types.gen';
 import { listGuides } from '../guides/guide-library';
@@ -12,6 +12,7 @@ export interface SearchMatch {
 
 interface SearchDocument extends SearchMatch {
   title: string;
+  shortTitle?: string;
   keywords?: string;
   description?: string;
   headings?: string;
@@ -24,6 +25,20 @@ const MAX_INDEXED_HEADING_COUNT = 20;
 const FUZZINESS = 0.25;
 const MIN_FUZZY_LENGTH = 4;
 
+/** Each outranks its specialised siblings, which share most of its words. */
+const GENERAL_TOOL_KEYS = new Set(
+  ['paye', 'vat', 'mobile-money', 'electricity-units', 'personal-loan'].map((id) => `tool:${id}`),
+);
+const GENERAL_TOOL_BOOST = 1.6;
+
+/** Returns `term` with each pair of adjacent letters swapped. Edit distance counts a swap as two. */
+function listTranspositions(term: string): string[] {
+  const word = term.toLowerCase();
+  return [...word.slice(1)].map(
+    (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
 const getFuzziness = (term: string): number => (term.length < MIN_FUZZY_LENGTH ? 0 : FUZZINESS);
 
 /** From strictest to loosest. The first that finds anything wins, so typos add no noise. */
@@ -31,7 +46,11 @@ const STRATEGIES: readonly SearchOptions[] = [
   { combineWith: 'AND' },
   { combineWith: 'AND', fuzzy: getFuzziness },
   { combineWith: 'OR', fuzzy: getFuzziness },
+  { combineWith: 'OR', prefix: false, processTerm: listTranspositions },
 ];
+
+/** A query of only stop words is probably unfinished: "in" is also the start of "inflation". */
+const STOP_WORD_STRATEGY: SearchOptions = { processTerm: (term) => term.toLowerCase() };
 
 function listDocuments(pack: RatePack): SearchDocument[] {
   return [
@@ -61,14 +80,22 @@ function normalizeTerm(term: string): string | null {
   return word.length > 3 ? word.replace(/([^s])s$/, '$1') : word;
 }
 
+function normalizePhrase(phrase: string): string {
+  return phrase.split(/\s+/).map(normalizeTerm).join('');
+}
+
 function buildIndex(pack: RatePack): MiniSearch {
   const index = new MiniSearch({
     // A tool and a guide can have the same id.
     idField: 'key',
-    fields: ['title', 'keywords', 'description', 'headings'],
-    storeFields: ['target'],
+    fields: ['title', 'shortTitle', 'keywords', 'description', 'headings'],
+    storeFields: ['target', 'title'],
     processTerm: normalizeTerm,
-    searchOptions: { prefix: true, boost: { title: 3, keywords: 3, headings: 0.5 } },
+    searchOptions: {
+      prefix: true,
+      boost: { title: 3, shortTitle: 1, keywords: 3, headings: 0.5 },
+      boostDocument: (key: string) => (GENERAL_TOOL_KEYS.has(key) ? GENERAL_TOOL_BOOST : 1),
+    },
   });
   index.addAll(
     listDocuments(pack).map(({ kind, id, ...texts }) => ({
@@ -89,15 +116,18 @@ export function getSearchIndex(pack: RatePack): MiniSearch {
   return index;
 }
 
-/** Returns the matching tools, guides and calendar, best first. */
+/** Returns the matching tools, guides and calendar, best first. An exact title ranks highest. */
 export function searchCatalog(query: string, pack: RatePack): SearchMatch[] {
   const index = getSearchIndex(pack);
-  // The last word may be unfinished: "in" is a stop word, but also the start of "inflation".
-  const unfinishedWord: SearchOptions = { processTerm: (term) => term.toLowerCase() };
-  const isOnlyStopWords = query.split(/\s+/).every((term) => !normalizeTerm(term));
-  for (const strategy of isOnlyStopWords ? [unfinishedWord] : STRATEGIES) {
+  const phrase = normalizePhrase(query);
+  const isTitle = ({ title }: SearchResult): boolean => normalizePhrase(title as string) === phrase;
+  for (const strategy of phrase === '' ? [STOP_WORD_STRATEGY] : STRATEGIES) {
     const results = index.search(query, strategy);
-    if (results.length > 0) return results.map(({ target }) => target as SearchMatch);
+    if (results.length > 0) {
+      return [...results.filter(isTitle), ...results.filter((result) => !isTitle(result))].map(
+        ({ target }) => target as SearchMatch,
+      );
+    }
   }
   return [];
 }

@@ -23,6 +23,7 @@ export function GuideRow({ guideId, hasOwnIcon = false }: GuideRowProps): ReactE
       {...getGuideAppearance(hasOwnIcon ? guide : {})}
       title={guide.title}
       subtitle={guide.summary}
+      trailing={null}
       aria-label={guide.title}
       accessibilityHint={guide.summary}
       onPress={() => pushScreen('Guide', { guideId })}

@@ -15,6 +15,7 @@ export function TaxCalendarRow(): ReactElement {
       accent="violet"
       title={title}
       subtitle={description}
+      trailing={null}
       aria-label={title}
       accessibilityHint={description}
       onPress={() => pushScreen('TaxCalendar', undefined)}

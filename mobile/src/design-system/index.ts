@@ -24,7 +24,7 @@ export { type Option, SegmentedControl } from './SegmentedControl';
 export { Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
-export { estimateLongestWordWidth } from './text-metrics';
+export { estimateLongestWordWidth, estimateTextWidth } from './text-metrics';
 export { SearchField, TextField } from './TextField';
 export { createStylesHook, type ThemePreference, ThemeProvider, useTheme } from './theme';
 export { showToast, ToastHost } from './Toast';

@@ -18,6 +18,8 @@ const BLOCK_PLACEHOLDER = /^\{\{\s*((?:table|example)\s[^{}]*)\}\}$/;
 /** Bounds the time that opening a guide can take. */
 const MAX_CALCULATION_COUNT = 20;
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Options = Record<string, string>;
 
 interface Placeholder {
@@ -65,8 +67,10 @@ export class PlaceholderResolver {
     return text.replace(
       PLACEHOLDER,
       (_match, source: string) =>
-        this.tryResolve(source, (placeholder) => this.resolveText(placeholder)) ??
-        translate('learn.unavailableFigure'),
+        this.tryResolve(source, (placeholder) => this.resolveText(placeholder))?.replace(
+          / /g,
+          NO_BREAK_SPACE,
+        ) ?? translate('learn.unavailableFigure'),
     );
   }
 
@@ -98,13 +102,13 @@ export class PlaceholderResolver {
   private resolveText({ name, operands: [first = '', second], options }: Placeholder): string {
     switch (name) {
       case 'figure':
-        return formatFigure(this.rates, first, second);
+        return formatFigure(this.rates, first, { key: second, ...options });
       case 'limit':
         return formatLimit(this.rates, first, options);
       case 'date':
         return formatDate(this.rates.getRevision(first as TableId).asOf);
       case 'due':
-        return formatOrdinal(formatFigure(this.rates, 'due-days', first));
+        return formatOrdinal(formatFigure(this.rates, 'due-days', { key: first }));
       case 'indicator':
         return formatPercent(this.rates.getLatestIndicatorPoint(first as IndicatorId).value);
       case 'period': {

@@ -13,6 +13,12 @@ import type { RateReader } from '../rate-pack/rate-reader';
 import type { TableId } from '../rate-pack/table-catalog';
 import type { RateTableBlock } from './document';
 
+interface TableOptions {
+  key?: string;
+  row?: string;
+  unit?: string;
+}
+
 function formatRowFigure(row: RateRow, unit: RateTable['unit']): string {
   switch (unit) {
     case 'percent':
@@ -58,28 +64,33 @@ function getRows(rates: RateReader, tableId: string, key?: string): [RateRow, ..
   return [firstRow, ...otherRows];
 }
 
-export function formatFigure(rates: RateReader, tableId: string, key?: string): string {
-  return formatRowFigure(getRows(rates, tableId, key)[0], rates.getTable(tableId as TableId).unit);
+/** `options.row` counts from 1. It may be omitted only where `options.key` selects a single row. */
+function getRow(rates: RateReader, tableId: string, { key, row }: TableOptions): RateRow {
+  const rows = getRows(rates, tableId, key);
+  const selectedRow = row === undefined && rows.length === 1 ? rows[0] : rows[Number(row) - 1];
+  if (!selectedRow) {
+    throw new Error(`Table "${tableId}" has no row ${row} among its ${rows.length}`);
+  }
+  return selectedRow;
 }
 
-/** Returns the upper bound of a scale's first or last row. */
-export function formatLimit(
-  rates: RateReader,
-  tableId: string,
-  { key, unit, row = 'first' }: Partial<Record<string, string>>,
-): string {
-  const rows = getRows(rates, tableId, key);
-  const bound = rows[row === 'last' ? rows.length - 1 : 0]?.to;
-  if (typeof bound !== 'number') {
-    throw new Error(`The ${row} row of table "${tableId}" has no upper bound`);
+export function formatFigure(rates: RateReader, tableId: string, options: TableOptions): string {
+  return formatRowFigure(getRow(rates, tableId, options), rates.getTable(tableId as TableId).unit);
+}
+
+/** Returns the upper bound of a row. */
+export function formatLimit(rates: RateReader, tableId: string, options: TableOptions): string {
+  const { to } = getRow(rates, tableId, options);
+  if (to === null) {
+    throw new Error(`Row ${options.row} of table "${tableId}" has no upper bound`);
   }
-  return formatBound(bound, unit);
+  return formatBound(to, options.unit);
 }
 
 export function createRateTableBlock(
   rates: RateReader,
   tableId: string,
-  { key, unit: boundUnit }: Partial<Record<string, string>>,
+  { key, unit: boundUnit }: TableOptions,
 ): RateTableBlock {
   const { title, kind, unit } = rates.getTable(tableId as TableId);
   const revision = rates.getRevision(tableId as TableId);

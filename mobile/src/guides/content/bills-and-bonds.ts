@@ -8,7 +8,7 @@ export const BILLS_AND_BONDS: BundledGuide = {
   categoryId: 'investments',
   icon: 'ribbon',
   title: 'Treasury Bills and bonds',
-  summary: 'Lending to the government, and what you keep',
+  summary: 'What lending to the government earns',
   keywords: 'T-bills, government securities, Bank of Zambia, BoZ, auction, yield, coupon, invest',
   bodyMarkdown: `
 When you buy a Treasury Bill or a bond, you lend money to the government. The Bank of Zambia sells
@@ -24,7 +24,7 @@ at the end. The gap is your interest, and the **yield** is that interest as a ye
 
 ## A worked example
 
-Namakau buys a 364-day bill with a face value of K10,000.
+Namakau buys a one-year bill with a face value of K10,000.
 
 {{example ${BILL}}}
 

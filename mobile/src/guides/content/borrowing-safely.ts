@@ -10,7 +10,7 @@ export const BORROWING_SAFELY: BundledGuide = {
   categoryId: 'loans',
   icon: 'shield-checkmark',
   title: 'Borrowing safely',
-  summary: 'What you can afford, quick loans and student loans',
+  summary: 'Limits, quick loans and student loans',
   keywords: 'debt, afford, kaloba, microloan, mobile loan, salary advance, HELSB, student',
   bodyMarkdown: `
 A lender tells you how much you can borrow. Only you can say how much you can repay and still cover

@@ -9,7 +9,7 @@ export const FLAT_AND_REDUCING_INTEREST: BundledGuide = {
   categoryId: 'loans',
   icon: 'scale',
   title: 'Flat or reducing interest?',
-  summary: 'Why two loans at the same rate cost different amounts',
+  summary: 'The same rate, two very different costs',
   keywords:
     'loan, APR, true rate, instalment, reducing balance, flat rate, early repayment, compare',
   bodyMarkdown: `

@@ -9,7 +9,7 @@ export const FUEL_PRICES: BundledGuide = {
   categoryId: 'transport',
   icon: 'water',
   title: 'How fuel prices are set',
-  summary: 'Who decides the pump price, and what a trip costs',
+  summary: 'The pump price, and what a trip costs',
   keywords: 'petrol, diesel, kerosene, paraffin, ERB, pump price, litre, toll, journey',
   bodyMarkdown: `
 The Energy Regulation Board, or ERB, announces national pump prices and reviews them every month. A

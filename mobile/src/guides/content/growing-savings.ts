@@ -11,7 +11,7 @@ export const GROWING_SAVINGS: BundledGuide = {
   categoryId: 'investments',
   icon: 'leaf',
   title: 'Growing your savings',
-  summary: 'Compound interest, goals and village banking',
+  summary: 'Interest, goals and village banking',
   keywords: 'save, deposit, interest, goal, chilimba, village bank, share-out, savings group',
   bodyMarkdown: `
 Three things decide how savings grow: how much you put in, the rate you earn, and how long you leave

@@ -9,7 +9,7 @@ export const HOW_VAT_WORKS: BundledGuide = {
   categoryId: 'tax',
   icon: 'receipt',
   title: 'How VAT works',
-  summary: 'Adding it, taking it out, and what a business pays over',
+  summary: 'Adding it, removing it and paying it over',
   keywords:
     'value added tax, invoice, receipt, inclusive, exclusive, input, output, return, refund',
   bodyMarkdown: `

@@ -9,7 +9,7 @@ export const IMPORTING_A_CAR: BundledGuide = {
   categoryId: 'transport',
   icon: 'boat',
   title: 'Importing a car',
-  summary: 'Duty, excise and the other costs of getting it on the road',
+  summary: 'Duty, excise and the other costs',
   keywords: 'vehicle, car duty, customs, CIF, Japan, landed cost, carbon tax, road tax, RTSA',
   bodyMarkdown: `
 The price on the seller's website is only the start. Work out the taxes before you send any money,

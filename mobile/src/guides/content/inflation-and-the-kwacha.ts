@@ -8,7 +8,7 @@ export const INFLATION_AND_THE_KWACHA: BundledGuide = {
   categoryId: 'investments',
   icon: 'cart',
   title: 'Inflation and the kwacha',
-  summary: 'Why the same money buys less, and how to read an exchange rate',
+  summary: 'Why the same money buys less',
   keywords: 'prices, cost of living, CPI, dollar, forex, exchange rate, policy rate, ZamStats',
   bodyMarkdown: `
 Inflation is how fast prices are rising. In {{period inflation}} it was {{indicator inflation}},

@@ -8,7 +8,7 @@ export const LEAVE_AND_OVERTIME: BundledGuide = {
   categoryId: 'salary',
   icon: 'sunny',
   title: 'Leave and overtime',
-  summary: 'What your days off and extra hours are worth',
+  summary: 'What days off and extra hours are worth',
   keywords: 'annual leave, leave pay, commutation, public holiday, double time, hours, guard',
   bodyMarkdown: `
 The law sets the least that you get for time off and for extra hours. Your contract can give you

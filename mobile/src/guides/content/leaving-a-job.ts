@@ -9,7 +9,7 @@ export const LEAVING_A_JOB: BundledGuide = {
   categoryId: 'salary',
   icon: 'exit',
   title: 'Leaving a job',
-  summary: 'Gratuity, severance, notice and unused leave',
+  summary: 'Gratuity, severance, notice and leave',
   keywords:
     'terminal benefits, redundancy, retrenchment, resign, fired, contract end, medical discharge, package',
   bodyMarkdown: `
@@ -37,10 +37,9 @@ On basic pay of K6,000 for 24 months, that is {{result gratuity ${GRATUITY}}}.
 
 ## Notice and unused leave
 
-If you are not given the notice you are due, those days are paid instead. The longer the contract,
-the longer the notice:
-
-{{table notice-periods unit=months}}
+If you are not given the notice you are due, those days are paid instead. A contract of more than
+{{limit notice-periods row=2 unit=months}} needs {{figure notice-periods row=3}} days' notice, and a
+shorter one needs less.
 
 [Leave you have not taken](guide:leave-and-overtime) is paid out at full pay, whatever the reason
 for leaving.

@@ -8,7 +8,7 @@ export const LETTING_PROPERTY: BundledGuide = {
   categoryId: 'tax',
   icon: 'key',
   title: 'Letting and selling property',
-  summary: 'The tax on rent, and the tax when you sell',
+  summary: 'The tax on rent, and the tax on a sale',
   keywords: 'landlord, tenant, rent, house, flat, plot, land, property transfer, PTT',
   bodyMarkdown: `
 A landlord meets two taxes: one on the rent each month, and one on the day the property is sold.
@@ -26,7 +26,7 @@ of the next month.
 
 ## A worked example
 
-Mrs Phiri lets two flats at K3,000 a month each, so her rent is K6,000.
+Mrs Phiri lets two flats, which together bring in K6,000 a month.
 
 {{example ${RENT}}}
 

@@ -8,7 +8,7 @@ export const MOBILE_MONEY_CHARGES: BundledGuide = {
   categoryId: 'money',
   icon: 'phone-portrait',
   title: 'Mobile money charges',
-  summary: 'Fees, the levy, and how to send with charges',
+  summary: 'Fees, the levy and sending with charges',
   keywords: 'momo, Airtel Money, MTN, Zamtel, send, withdraw, cash out, agent, levy, fee',
   bodyMarkdown: `
 Money sent by phone can be charged three times on its way to becoming cash.
@@ -42,7 +42,7 @@ For her to have K500 in her hand, he adds the withdrawal fee and sends
 {{result totalCost ${WITH_CHARGES}}}. [Send with charges](tool:send-with-charges) works this out for
 any amount.
 
-No provider is cheapest for every amount. If you have more than one line,
+Fees differ between providers. If you have more than one line,
 [compare them](tool:mobile-money-comparison) first.
 
 ## The law behind the figures

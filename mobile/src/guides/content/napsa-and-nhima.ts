@@ -9,7 +9,7 @@ export const NAPSA_AND_NHIMA: BundledGuide = {
   categoryId: 'salary',
   icon: 'umbrella',
   title: 'NAPSA and NHIMA',
-  summary: 'What you and your employer pay for pension and health cover',
+  summary: 'Your pension and health cover',
   keywords: 'pension, retirement, health insurance, contributions, ceiling, employer, skills levy',
   bodyMarkdown: `
 Two lines on your payslip are not tax. NAPSA goes towards your pension and NHIMA towards your health

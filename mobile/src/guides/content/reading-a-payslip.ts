@@ -11,7 +11,7 @@ export const READING_A_PAYSLIP: BundledGuide = {
   summary: 'Where your pay goes, line by line',
   keywords: 'salary, wages, take home, net pay, gross pay, PAYE bands, deductions, bonus',
   bodyMarkdown: `
-The pay in your contract and the pay that reaches your account are never the same. Three deductions
+The pay in your contract and the pay that reaches your account are not the same. Three deductions
 explain most of the gap, and you can check each one yourself.
 
 ## Three words for pay
@@ -24,7 +24,7 @@ explain most of the gap, and you can check each one yourself.
 ## How PAYE is worked out
 
 Pay As You Earn is the income tax that your employer takes off and sends to ZRA. Your monthly gross
-pay is cut into slices called bands, and each slice has its own rate. The first {{limit paye}} falls
+pay is cut into slices called bands, and each slice has its own rate. The first {{limit paye row=1}} falls
 in the lowest band.
 
 {{table paye}}

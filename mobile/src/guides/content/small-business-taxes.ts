@@ -8,7 +8,7 @@ export const SMALL_BUSINESS_TAXES: BundledGuide = {
   categoryId: 'tax',
   icon: 'storefront',
   title: 'Taxes for a small business',
-  summary: 'Turnover Tax, company tax and the tax on taxis and buses',
+  summary: 'Turnover Tax, company tax and taxis',
   keywords: 'shop, kantemba, SME, TOT, profit, company, presumptive, minibus, taxi, ZRA',
   bodyMarkdown: `
 A business is taxed either on what it sells or on the profit it makes. Its size and its trade decide

@@ -10,7 +10,7 @@ export const WITHHOLDING_TAX: BundledGuide = {
   categoryId: 'tax',
   icon: 'cut',
   title: 'Withholding Tax',
-  summary: 'Why a payment arrives smaller than the invoice',
+  summary: 'Why you get less than you invoiced',
   keywords:
     'WHT, dividends, interest, commission, royalties, consultant, management fees, non-resident',
   bodyMarkdown: `

@@ -8,9 +8,9 @@ export const ZESCO_TOKENS: BundledGuide = {
   id: 'zesco-tokens',
   categoryId: 'household',
   icon: 'flash',
-  title: 'Why a second ZESCO token buys less',
-  summary: 'How prepaid units are priced through the month',
-  keywords: 'electricity, units, kWh, prepaid, meter, tariff, power, geyser, stove',
+  title: 'Why a second token buys less',
+  summary: 'How ZESCO prices prepaid units',
+  keywords: 'ZESCO, electricity, units, kWh, prepaid, meter, tariff, power, geyser, stove',
   bodyMarkdown: `
 You pay the same amount twice in one month, and the second token gives you fewer units. Nothing is
 wrong with your meter. The price of a unit steps up as you buy more.

@@ -5,18 +5,20 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import type { CatalogEntry } from '../../catalog/catalog';
 import {
+  estimateTextWidth,
   IconTile,
   RADII,
   SPACING,
   Text,
   TouchableCard,
   TYPOGRAPHY,
+  useContentWidth,
   useFontScale,
 } from '../../design-system';
 import { useOpenTool } from '../../hooks/use-open-tool';
 import { translate } from '../../i18n';
 import { useServices } from '../../services/services-context';
-import { GRID_GAP, useFittingColumnCount } from './grid-columns';
+import { calculateTileWidth, GRID_GAP, useFittingColumnCount } from './grid-columns';
 import type { PinnedEntries } from './use-pinned-entries';
 
 const MAX_COLUMN_COUNT = 3;
@@ -28,12 +30,13 @@ interface PinnedTileProps {
   entry: CatalogEntry;
   index: number;
   pins: PinnedEntries;
+  /** The same for every tile, so that tiles are equal in height. */
+  titleHeight: number;
   onPress: () => void;
 }
 
-function PinnedTile({ entry, index, pins, onPress }: PinnedTileProps): ReactElement {
+function PinnedTile({ entry, index, pins, titleHeight, onPress }: PinnedTileProps): ReactElement {
   const title = entry.shortTitle;
-  const twoLineHeight = 2 * TYPOGRAPHY.label.lineHeight * useFontScale();
   const actions = [
     ...(index > 0 ? (['moveEarlier'] as const) : []),
     ...(index < pins.entries.length - 1 ? (['moveLater'] as const) : []),
@@ -56,7 +59,7 @@ function PinnedTile({ entry, index, pins, onPress }: PinnedTileProps): ReactElem
       style={styles.tile}
     >
       <IconTile icon={entry.icon} accent={entry.accent} />
-      <Text variant="label" numberOfLines={2} style={{ minHeight: twoLineHeight }}>
+      <Text variant="label" style={{ minHeight: titleHeight }}>
         {title}
       </Text>
     </TouchableCard>
@@ -74,7 +77,17 @@ export function PinnedGrid({ pins, scrollRef }: PinnedGridProps): ReactElement {
   const openTool = useOpenTool();
   const isDraggingRef = useRef(false);
   const titles = pins.entries.map(({ shortTitle }) => shortTitle);
-  const columnCount = useFittingColumnCount(titles, TYPOGRAPHY.label.fontSize, NON_TEXT_WIDTH);
+  const { fontSize, lineHeight } = TYPOGRAPHY.label;
+  const columnCount = Math.min(
+    useFittingColumnCount(titles, fontSize, NON_TEXT_WIDTH),
+    MAX_COLUMN_COUNT,
+  );
+  const fontScale = useFontScale();
+  const titleWidth = calculateTileWidth(useContentWidth(), columnCount) - NON_TEXT_WIDTH;
+  const hasWrappedTitle = titles.some(
+    (title) => estimateTextWidth(title) * fontSize * fontScale > titleWidth,
+  );
+  const titleHeight = (hasWrappedTitle ? 2 : 1) * lineHeight * fontScale;
 
   const renderTile = useCallback<SortableGridRenderItem<CatalogEntry>>(
     ({ item, index }) => (
@@ -82,19 +95,20 @@ export function PinnedGrid({ pins, scrollRef }: PinnedGridProps): ReactElement {
         entry={item}
         index={index}
         pins={pins}
+        titleHeight={titleHeight}
         onPress={() => {
           if (!isDraggingRef.current) openTool(item.id);
         }}
       />
     ),
-    [pins, openTool],
+    [pins, titleHeight, openTool],
   );
 
   return (
     <Sortable.Grid
       data={pins.entries}
       renderItem={renderTile}
-      columns={Math.min(columnCount, MAX_COLUMN_COUNT)}
+      columns={columnCount}
       columnGap={GRID_GAP}
       rowGap={GRID_GAP}
       scrollableRef={scrollRef}
@@ -122,7 +136,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingBottom: 10,
     borderRadius: RADII.row,
   },
 });

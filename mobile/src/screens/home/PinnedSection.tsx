@@ -33,6 +33,7 @@ export function PinnedSection({ scrollRef }: PinnedSectionProps): ReactElement {
               label={translate('home.pins.edit')}
               aria-label={translate('home.pins.editTitle')}
               onPress={() => setIsEditing(true)}
+              style={styles.editButton}
             />
           )
         }
@@ -63,5 +64,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.border,
   },
+  editButton: { justifyContent: 'flex-end' },
   emptyText: { flex: 1 },
 }));
