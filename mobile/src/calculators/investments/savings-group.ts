@@ -29,8 +29,8 @@ export const savingsGroupTool = defineTool({
   ],
   calculateResult({ memberSavings, groupSavings, fundValue, memberLoan }) {
     if (memberSavings.greaterThan(groupSavings)) {
-      throw new InputError('groupSavings', 'savings-group.belowMemberError', {
-        savings: asKwacha(memberSavings),
+      throw new InputError('memberSavings', 'savings-group.aboveGroupError', {
+        savings: asKwacha(groupSavings),
       });
     }
     const shareAmount = roundMoney(fundValue.times(memberSavings).dividedBy(groupSavings));
