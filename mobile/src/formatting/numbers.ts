@@ -5,7 +5,11 @@ import { Decimal } from './decimal';
 type Numeric = Decimal | number;
 
 const MINUS_SIGN = '−';
-const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+
+function countDecimals(digits: string): number {
+  const pointIndex = digits.indexOf('.');
+  return pointIndex === -1 ? 0 : digits.length - pointIndex - 1;
+}
 
 /** Returns ungrouped digits with no exponent and no negative zero, such as `-1250.50`. */
 export function formatPlainNumber(
@@ -14,10 +18,11 @@ export function formatPlainNumber(
   maximumDecimals = minimumDecimals,
 ): string {
   const exact = typeof value === 'number' ? new Decimal(value) : value;
-  const rounded =
-    exact.decimalPlaces() > maximumDecimals ? exact.toDecimalPlaces(maximumDecimals) : exact;
-  const digits = rounded.toFixed();
-  const decimalCount = rounded.decimalPlaces();
+  let digits = exact.toFixed();
+  if (countDecimals(digits) > maximumDecimals) {
+    digits = exact.toDecimalPlaces(maximumDecimals).toFixed();
+  }
+  const decimalCount = countDecimals(digits);
   if (decimalCount >= minimumDecimals) {
     return digits;
   }
@@ -30,11 +35,13 @@ export function formatNumber(
   minimumDecimals = 0,
   maximumDecimals = minimumDecimals,
 ): string {
-  const digits = formatPlainNumber(value, minimumDecimals, maximumDecimals);
-  const pointIndex = digits.indexOf('.');
-  const integerEnd = pointIndex === -1 ? digits.length : pointIndex;
-  const integer = digits.slice(0, integerEnd).replace(THOUSANDS_BOUNDARY, ',');
-  return integer.replace('-', MINUS_SIGN) + digits.slice(integerEnd);
+  let text = formatPlainNumber(value, minimumDecimals, maximumDecimals);
+  const signLength = text.startsWith('-') ? 1 : 0;
+  const integerEnd = text.includes('.') ? text.indexOf('.') : text.length;
+  for (let index = integerEnd - 3; index > signLength; index -= 3) {
+    text = `${text.slice(0, index)},${text.slice(index)}`;
+  }
+  return signLength === 0 ? text : MINUS_SIGN + text.slice(1);
 }
 
 /** Returns kwacha, such as `K1,234,567.89` or `−K185.00`. */

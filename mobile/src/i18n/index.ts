@@ -18,19 +18,38 @@ const i18n = createInstance({
   resources: { [LANGUAGE]: { screens: screenStrings, tools: toolStrings } },
   initAsync: false,
   showSupportNotice: false,
-  // React Native renders text, not HTML.
-  interpolation: { escapeValue: false },
 });
 void i18n.init();
 
-function translateKey(namespace: string, key: string, values: TextValues | undefined): string {
-  // A direct resource lookup is an order of magnitude faster than t(), which matters per keystroke.
-  const template: unknown = i18n.getResource(LANGUAGE, namespace, key);
-  if (typeof template === 'string' && values === undefined) {
-    return template;
+const PLACEHOLDER = /{{(\w+)}}/g;
+
+type Namespace = 'screens' | 'tools';
+
+// A result has dozens of strings per keystroke, and t() costs more than the calculation. So the
+// templates are cached and filled here, and t() only selects plurals.
+const templateCaches: Record<Namespace, Map<string, string | undefined>> = {
+  screens: new Map(),
+  tools: new Map(),
+};
+
+function findTemplate(namespace: Namespace, key: string): string | undefined {
+  const cache = templateCaches[namespace];
+  if (!cache.has(key)) {
+    const resource: unknown = i18n.getResource(LANGUAGE, namespace, key);
+    cache.set(key, typeof resource === 'string' ? resource : undefined);
   }
-  const count = typeof values?.count === 'number' ? values.count : undefined;
-  return i18n.t(key, { ns: namespace, replace: values, count });
+  return cache.get(key);
+}
+
+function translateKey(namespace: Namespace, key: string, values: TextValues | undefined): string {
+  const template =
+    findTemplate(namespace, key) ??
+    i18n.t(key, { ns: namespace, count: Number(values?.count), skipInterpolation: true });
+  return values
+    ? template.replace(PLACEHOLDER, (placeholder, name: string) =>
+        String(values[name] ?? placeholder),
+      )
+    : template;
 }
 
 /** Returns a screen string, such as `home.title`. A numeric `values.count` selects the plural. */
@@ -45,6 +64,5 @@ export function translateToolText(key: ToolTextKey, values?: TextValues): string
 
 /** Returns the calculator string at a key that is built at run time, or undefined without one. */
 export function findToolText(key: string): string | undefined {
-  const text: unknown = i18n.getResource(LANGUAGE, 'tools', key);
-  return typeof text === 'string' ? text : undefined;
+  return findTemplate('tools', key);
 }

@@ -60,10 +60,10 @@ export function asRate(fraction: Decimal): Quantity {
 }
 
 /** Results are at most K999,999,999,999,999.99. */
-const RESULT_LIMIT = new Decimal('1e15');
+const MAXIMUM_EXPONENT = 14;
 
 export function isWithinResultLimit({ value }: Quantity): boolean {
-  return value.absoluteValue().lessThan(RESULT_LIMIT);
+  return value.isFinite() && value.e <= MAXIMUM_EXPONENT;
 }
 
 /** Returns the figure as a plain decimal string, without unit or grouping. */

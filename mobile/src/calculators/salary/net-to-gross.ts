@@ -1,4 +1,4 @@
-import { clampToZero, Decimal, NGWEE, ONE, roundMoney, ZERO } from '../../formatting/decimal';
+import { clampToZero, Decimal, ONE, roundMoney, ZERO } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
 import { defineBoolField, defineMoneyField } from '../engine/fields';
 import { asMoney } from '../engine/quantity';
@@ -16,7 +16,8 @@ type PayslipCalculator = (grossPay: Decimal) => Payslip;
 
 /** Bounds how far rounding the payslip's lines can lift take-home pay as gross pay falls. */
 const ROUNDING_MARGIN = new Decimal('0.04');
-/** Below this share of each extra kwacha, the neighbour search would be unbounded. */
+const NEWTON_TOLERANCE = new Decimal('0.02');
+/** Below this share of each extra kwacha, the search would be unbounded. */
 const MINIMUM_KEPT_SHARE = new Decimal('0.01');
 const MAXIMUM_ITERATIONS = 50;
 
@@ -36,7 +37,7 @@ function approximatePayslip(netPay: Decimal, calculate: PayslipCalculator): Pays
       break;
     }
     const shortfall = netPay.minus(payslip.takeHomePay);
-    if (shortfall.absoluteValue().lessThan(ROUNDING_MARGIN)) {
+    if (shortfall.absoluteValue().lessThanOrEqualTo(NEWTON_TOLERANCE)) {
       return payslip;
     }
     payslip = calculate(
@@ -46,23 +47,17 @@ function approximatePayslip(netPay: Decimal, calculate: PayslipCalculator): Pays
   throw new InputError('netPay', 'net-to-gross.unreachable');
 }
 
-/** Returns the payslip of the lowest gross pay whose take-home pay reaches `netPay`. */
-function findLowestPayslip(netPay: Decimal, calculate: PayslipCalculator): Payslip {
-  const approximation = approximatePayslip(netPay, calculate);
-  let lowest = approximation;
-  while (lowest.takeHomePay.lessThan(netPay)) {
-    lowest = calculate(lowest.grossPay.plus(NGWEE));
+/**
+ * Returns the lowest gross pay whose take-home pay reaches `netPay`. Take-home pay is not monotonic,
+ * but deductions are: from a gross pay below every solution, adding the shortfall never skips one.
+ */
+function findLowestGrossPay(netPay: Decimal, calculate: PayslipCalculator): Decimal {
+  const safeNetPay = clampToZero(netPay.minus(ROUNDING_MARGIN).minus(NEWTON_TOLERANCE));
+  let payslip = approximatePayslip(safeNetPay, calculate);
+  while (payslip.takeHomePay.lessThan(netPay)) {
+    payslip = calculate(payslip.grossPay.plus(netPay).minus(payslip.takeHomePay));
   }
-  // Take-home pay is not monotonic, so a lower gross pay may also reach `netPay`.
-  const searchFloor = netPay.minus(ROUNDING_MARGIN);
-  let neighbour = approximation;
-  while (neighbour.takeHomePay.greaterThan(searchFloor) && !neighbour.grossPay.isZero()) {
-    neighbour = calculate(neighbour.grossPay.minus(NGWEE));
-    if (neighbour.takeHomePay.greaterThanOrEqualTo(netPay)) {
-      lowest = neighbour;
-    }
-  }
-  return lowest;
+  return payslip.grossPay;
 }
 
 export const netToGrossTool = defineTool({
@@ -80,7 +75,7 @@ export const netToGrossTool = defineTool({
       (grossPay) =>
         calculatePayslip({ grossPay, basicPay: grossPay, includeContributions }, reader);
     // Only the final payslip may cite the NAPSA ceiling.
-    const { grossPay } = findLowestPayslip(netPay, createCalculator(rates.withoutRecording()));
+    const grossPay = findLowestGrossPay(netPay, createCalculator(rates.withoutRecording()));
     const payslip = createCalculator(rates)(grossPay);
     return {
       outputs: { grossPay: asMoney(grossPay), ...getDeductionOutputs(payslip) },
