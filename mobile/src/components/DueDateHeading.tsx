@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  createStylesHook,
-  Pill,
-  RADII,
-  SPACING,
-  Text,
-  useIsNarrowLayout,
-  WrappingRow,
-} from '../design-system';
+import { createStylesHook, Pill, RADII, SPACING, Text, useIsNarrowLayout } from '../design-system';
 import { formatShortMonth } from '../formatting/dates';
 import { type DueDate, formatDaysLeft } from '../tax-calendar/due-dates';
 
@@ -27,13 +19,6 @@ export function DueDateHeading({ dueDate, title, subtitle }: DueDateHeadingProps
   const isNarrow = useIsNarrowLayout();
   const { date, daysLeft } = dueDate;
   const isUrgent = daysLeft <= URGENT_DAY_COUNT;
-  const pill = (
-    <Pill
-      label={formatDaysLeft(daysLeft)}
-      tone={isUrgent ? 'warning' : 'neutral'}
-      style={styles.pill}
-    />
-  );
   return (
     <View style={[styles.heading, !isNarrow && styles.row]}>
       <View style={styles.tile}>
@@ -45,9 +30,10 @@ export function DueDateHeading({ dueDate, title, subtitle }: DueDateHeadingProps
         </Text>
       </View>
       <View style={!isNarrow && styles.texts}>
-        <WrappingRow trailing={pill}>
+        <View style={styles.titleRow}>
           <Text variant="bodyStrong">{title}</Text>
-        </WrappingRow>
+          <Pill label={formatDaysLeft(daysLeft)} tone={isUrgent ? 'warning' : 'neutral'} />
+        </View>
         <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
@@ -70,5 +56,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   day: { lineHeight: 20 },
   texts: { flex: 1 },
-  pill: { marginVertical: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginBottom: 2,
+  },
 }));

@@ -7,6 +7,9 @@ import { useTheme } from './theme';
 import { RADII, SPACING } from './tokens';
 import { type Tone, TONE_COLORS } from './tones';
 
+/** Keeps a pill with a date on one line of a 320 dp screen. */
+const MAX_FONT_SCALE = 1.6;
+
 interface PillProps {
   label: string;
   tone?: Tone;
@@ -20,7 +23,12 @@ export function Pill({ label, tone = 'neutral', icon, style }: PillProps): React
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground} style={styles.label}>
+      <Text
+        variant="badge"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

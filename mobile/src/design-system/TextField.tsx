@@ -100,6 +100,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   suffix?: string;
   /** `amount` is large and tabular; `text` is for free text such as a label. */
   variant?: 'amount' | 'text';
+  /** The width that a long amount shrinks to fit, if the field is narrower than the content. */
+  width?: number;
 }
 
 export function TextField({
@@ -110,10 +112,12 @@ export function TextField({
   prefix,
   suffix,
   variant = 'amount',
+  width,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
-  const availableWidth = useContentWidth() - 2 * SPACING.xxl;
+  const contentWidth = useContentWidth();
+  const availableWidth = (width ?? contentWidth) - 2 * SPACING.xxl;
   const textWidth = estimateTextWidth(`${prefix ?? ''} ${inputProps.value ?? ''}${suffix ?? ''}`);
   const preferredSize = TYPOGRAPHY.input.fontSize * useInputFontScale();
   const fittedSize = Math.max(availableWidth / textWidth, MIN_INPUT_FONT_SIZE);
@@ -136,15 +140,29 @@ export function TextField({
 interface SearchFieldProps {
   label: string;
   clearLabel: string;
-  placeholder: string;
+  /** Longest first. The first that fits the field is shown. */
+  placeholders: readonly string[];
   value: string;
   onChangeText: (text: string) => void;
   onFocus?: () => void;
 }
 
 const MAX_QUERY_LENGTH = 80;
+const SEARCH_NON_TEXT_WIDTH = 62;
+/** The width estimate covers the heaviest weight; regular text is narrower by this ratio. */
+const REGULAR_WIDTH_RATIO = 0.92;
 
-export function SearchField({ label, clearLabel, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  clearLabel,
+  placeholders,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
+  const fontSize = TYPOGRAPHY.reading.fontSize * useInputFontScale();
+  const availableWidth = useContentWidth() - SEARCH_NON_TEXT_WIDTH;
+  const placeholder = placeholders.find(
+    (text) => estimateTextWidth(text) * REGULAR_WIDTH_RATIO * fontSize <= availableWidth,
+  );
   return (
     <InputBox
       role="searchbox"
@@ -153,6 +171,7 @@ export function SearchField({ label, clearLabel, ...inputProps }: SearchFieldPro
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
+      placeholder={placeholder ?? placeholders[placeholders.length - 1]}
       {...inputProps}
       leading={<Icon name="search" />}
       trailing={

@@ -17,6 +17,7 @@ const EXTENDED_VISIBILITY_MS = 7000;
 /** The height of the tab bar or a bottom bar at font scale 1, plus a gap. */
 const BOTTOM_CLEARANCE = 84;
 const CLEARANCE_PER_FONT_SCALE = 28;
+const MAX_FONT_SCALE = 1.6;
 
 interface ToastOptions {
   message: string;
@@ -30,7 +31,6 @@ function presentToast(options: ToastOptions): void {
   activeToast = options;
   const isExtended = options.action !== undefined || options.tone === 'error';
   Toast.show({
-    type: 'message',
     props: options,
     visibilityTime: isExtended ? EXTENDED_VISIBILITY_MS : VISIBILITY_MS,
     onHide: () => {
@@ -51,7 +51,7 @@ function ToastMessage({ message, tone = 'neutral', action }: ToastOptions): Reac
     <View style={[styles.toast, { width: useContentWidth() }]}>
       {tone === 'success' && <Icon name="checkmark-circle" color="inversePrimary" />}
       {tone === 'error' && <Icon name="warning" color="onInverseSurface" />}
-      <Text color="onInverseSurface" style={styles.message}>
+      <Text color="onInverseSurface" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -63,7 +63,7 @@ function ToastMessage({ message, tone = 'neutral', action }: ToastOptions): Reac
           }}
           style={styles.action}
         >
-          <Text variant="bodyStrong" color="inversePrimary">
+          <Text variant="bodyStrong" color="inversePrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>
@@ -96,6 +96,7 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }): React
   return (
     <Toast
       config={TOAST_CONFIG}
+      type="message"
       position={isInModal ? 'top' : 'bottom'}
       topOffset={insets.top + SPACING.md}
       bottomOffset={

@@ -111,6 +111,11 @@ test("Android's back button closes a sheet", () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('an idle toast host has nothing that a screen reader could focus', () => {
+  render(<ToastHost />);
+  expect(screen.root.findAll(({ props }) => props.accessible === true)).toEqual([]);
+});
+
 test("a toast's action runs and removes the toast", () => {
   const onPress = jest.fn();
   render(<ToastHost />);

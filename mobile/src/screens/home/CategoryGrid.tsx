@@ -19,7 +19,7 @@ import { calculateTileWidth, GRID_GAP, useFittingColumnCount } from './grid-colu
 const MAX_COLUMN_COUNT = 2;
 /** The border, padding, gap and icon of a tile, for each icon size. */
 const REGULAR_NON_TEXT_WIDTH = 76;
-const COMPACT_NON_TEXT_WIDTH = 58;
+const COMPACT_NON_TEXT_WIDTH = 52;
 
 export function CategoryGrid(): ReactElement {
   const navigation = useNavigation();
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.row,
   },
-  compactTile: { minHeight: 62, gap: SPACING.sm, paddingLeft: 10, paddingRight: 6 },
+  compactTile: { minHeight: 62, gap: SPACING.sm, paddingLeft: SPACING.sm, paddingRight: 2 },
   title: { flex: 1 },
 });

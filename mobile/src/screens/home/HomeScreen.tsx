@@ -97,7 +97,11 @@ export function HomeScreen(): ReactElement {
         <SearchField
           label={translate('home.search.label')}
           clearLabel={translate('home.search.clear')}
-          placeholder={translate('home.search.placeholder')}
+          placeholders={[
+            translate('home.search.placeholder'),
+            translate('home.search.shortPlaceholder'),
+            translate('home.search.shortestPlaceholder'),
+          ]}
           value={text}
           onChangeText={setText}
           onFocus={() => getSearchIndex(pack)}
