@@ -24,6 +24,8 @@ async function fillSaveSheet(app: PreviewApp, page: Page): Promise<void> {
   await openCalculator(app, 'paye', SAMPLE_INPUTS.paye, { hasKeyboard: true });
   await pressButton(page, 'Save');
   await page.getByLabel('Label (optional)').fill('March payslip');
+  // The keypad moves the sheet when it opens.
+  await page.getByTestId('keyboard-bar').waitFor();
 }
 
 defineScenes('calculator', {

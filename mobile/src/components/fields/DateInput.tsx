@@ -32,7 +32,7 @@ export const DateInput = memo(function DateInput({
         error={error}
         icon="calendar-outline"
         valueLabel={value && formatFieldDate(field, value)}
-        placeholder={translate('calculator.form.chooseDate')}
+        placeholder={translate('calculator.form.choose')}
         onPress={() => {
           Keyboard.dismiss();
           setIsPickerVisible(true);

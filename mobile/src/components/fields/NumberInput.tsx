@@ -44,6 +44,8 @@ export const NumberInput = memo(function NumberInput({
       ? draft
       : { text: formattedText ?? rawText, hasAppGrouping: formattedText !== undefined };
 
+  const isBlank = currentDraft.text === '';
+
   return (
     <View ref={containerRef} onLayout={focus.revealFocusedField}>
       <TextField
@@ -53,7 +55,8 @@ export const NumberInput = memo(function NumberInput({
         error={error}
         {...getFieldAffixes(field)}
         value={currentDraft.text}
-        placeholder={currentDraft.text === '' ? (valueText ?? placeholder) : undefined}
+        placeholder={isBlank ? (valueText ?? placeholder) : undefined}
+        variant={isBlank && valueText === undefined ? 'text' : 'amount'}
         inputMode={field.type === 'int' ? 'numeric' : 'decimal'}
         autoComplete="off"
         autoCorrect={false}

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { SourceView } from '../../calculators/engine/result-view';
 import { Icon, ListCard, ListRow, Notice, Pill, SectionHeader } from '../../design-system';
-import { formatDate, formatMonth, isIsoDate } from '../../formatting/dates';
+import { formatPeriod } from '../../formatting/dates';
 import { useOpenSource } from '../../hooks/use-open-source';
 import { translate } from '../../i18n';
 import { selectIsOnline } from '../../store/device-slice';
@@ -16,13 +16,12 @@ interface SourceListProps {
 function SourceRow({ authority, title, url, asOf }: SourceView): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const openSource = useOpenSource();
-  const date = isIsoDate(asOf) ? formatDate(asOf) : formatMonth(asOf);
   return (
     <ListRow
       role="link"
       accessibilityHint={isOnline ? translate('calculator.sources.hint') : undefined}
       title={authority}
-      subtitle={translate('calculator.sources.detail', { title, date })}
+      subtitle={translate('calculator.sources.detail', { title, date: formatPeriod(asOf) })}
       trailing={isOnline && <Icon name="open-outline" size={18} color="primary" />}
       onPress={() => openSource(url)}
     >

@@ -3,16 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ShareView } from '../../calculators/engine/result-view';
 import { type ColorName, RADII, SPACING, Text, useTheme } from '../../design-system';
+import { MemoizedText } from './MemoizedText';
 
 const SHARE_COLORS: readonly ColorName[] = ['primary', 'copper', 'blue', 'violet'];
 
-const LegendItem = memo(function LegendItem({ text, color }: { text: string; color: string }) {
+const LegendItem = memo(function LegendItem({
+  label,
+  percent,
+  color,
+}: Omit<ShareView, 'fraction'> & { color: string }) {
   return (
     <View style={styles.legendItem}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="caption" color="textSecondary" style={styles.legendText}>
-        {text}
-      </Text>
+      <View style={styles.legendText}>
+        <MemoizedText variant="caption" color="textSecondary">
+          {label}
+        </MemoizedText>
+        <Text isTabular variant="label">
+          {percent}
+        </Text>
+      </View>
     </View>
   );
 });
@@ -33,7 +43,7 @@ export function SplitBar({ shares }: { shares: readonly ShareView[] }): ReactEle
       </View>
       <View style={styles.legend}>
         {shares.map(({ label, percent }, index) => (
-          <LegendItem key={index} text={`${label} ${percent}`} color={getColor(index)} />
+          <LegendItem key={index} label={label} percent={percent} color={getColor(index)} />
         ))}
       </View>
     </>
@@ -43,8 +53,14 @@ export function SplitBar({ shares }: { shares: readonly ShareView[] }): ReactEle
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 10, marginTop: SPACING.sm },
   segment: { flexBasis: 4, borderRadius: 3 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginTop: SPACING.sm },
-  legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
+  legendItem: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: 6 },
   legendText: { flexShrink: 1 },
-  swatch: { width: 8, height: 8, borderRadius: RADII.pill },
+  swatch: { width: 4, marginVertical: 3, borderRadius: RADII.pill },
 });

@@ -22,7 +22,7 @@ function findNextKey(states: FieldState[], focusedKey: string | undefined): stri
 
 /** Share and Save or, while the keyboard is open, the headline. */
 export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement {
-  const { evaluation, inputs, view, status, focusedKey } = useCalculation();
+  const { evaluation, inputs, summary, status, focusedKey } = useCalculation();
   const toolId = evaluation.tool.id;
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -35,7 +35,7 @@ export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement
     <>
       {isKeyboardVisible && (
         <KeyboardBar
-          headline={view?.headline}
+          headline={summary?.headline}
           message={status?.detail ?? status?.message}
           focus={focus}
           nextKey={findNextKey(evaluation.fields, focusedKey)}
@@ -44,7 +44,7 @@ export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement
       <ResultActions
         toolId={toolId}
         title={getToolTitle(toolId)}
-        result={view && { inputs, view }}
+        result={summary && { inputs, view: summary }}
         isHidden={isKeyboardVisible}
       />
     </>

@@ -11,7 +11,7 @@ import { FormField } from '../../components/fields/FormField';
 import { PresetChips } from '../../components/fields/PresetChips';
 import type { FieldFocus } from '../../components/fields/use-field-focus';
 import { SPACING, useScaledContentWidth } from '../../design-system';
-import { RateReader } from '../../rate-pack/rate-reader';
+import { useRateReader } from '../../hooks/use-rate-reader';
 import { useCalculation } from './calculation-context';
 import { MoreOptionsButton } from './MoreOptionsButton';
 
@@ -26,15 +26,12 @@ export function CalculatorForm({
   setValue,
   focus,
 }: CalculatorFormProps): ReactElement {
-  const { evaluation, inputs, fieldErrors } = useCalculation();
+  const { evaluation, inputs, fieldErrors, blockingKey } = useCalculation();
   const { tool, fields, errors } = evaluation;
-  const { pack, date } = evaluation.rates;
+  const rates = useRateReader();
   const scaledWidth = useScaledContentWidth();
 
-  const presets = useMemo(
-    () => tool.getPresets?.(new RateReader(pack, date)) ?? [],
-    [tool, pack, date],
-  );
+  const presets = useMemo(() => tool.getPresets?.(rates) ?? [], [tool, rates]);
   const firstPresetField = fields.find(({ field }) =>
     presets.some((preset) => field.key in preset.inputs),
   );
@@ -49,11 +46,9 @@ export function CalculatorForm({
 
   const advancedFields = fields.filter(({ field }) => field.isAdvanced);
   const changedCount = advancedFields.filter(({ isEmpty }) => !isEmpty).length;
-  // A default that mirrors an empty field is "Required" too, but is not the field to correct.
-  const hasAdvancedError = advancedFields.some(({ field, isEmpty }) => {
-    const error = errors?.[field.key];
-    return error && (!isEmpty || Object.keys(errors).length === 1);
-  });
+  const hasAdvancedError = advancedFields.some(
+    ({ field }) => field.key in fieldErrors || field.key === blockingKey,
+  );
   const [isExpanded, setIsExpanded] = useState(changedCount > 0);
   if (hasAdvancedError && !isExpanded) {
     setIsExpanded(true);

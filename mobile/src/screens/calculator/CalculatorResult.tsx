@@ -1,15 +1,13 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { listToolSources } from '../../calculators/engine/sources';
+import { listEvaluationSources } from '../../calculators/engine/sources';
 import type { FormValues } from '../../components/fields/form-values';
 import { formatLabelledText } from '../../components/result/line-text';
 import { ResultCard } from '../../components/result/ResultCard';
-import { ResultDetails } from '../../components/result/ResultDetails';
 import { SourceList } from '../../components/result/SourceList';
 import { useCalculation } from './calculation-context';
-import { NextToolLink } from './NextToolLink';
-import { ScheduleLink } from './ScheduleLink';
+import { CalculatorDetails } from './CalculatorDetails';
 import { StatusCard } from './StatusCard';
 import { useSettledAnnouncement } from './use-settled-announcement';
 
@@ -17,31 +15,22 @@ import { useSettledAnnouncement } from './use-settled-announcement';
 export function CalculatorResult({
   getValues,
 }: Pick<UseFormReturn<FormValues>, 'getValues'>): ReactElement {
-  const { evaluation, view, status } = useCalculation();
-  const { tool, result } = evaluation;
-  const { pack, date } = evaluation.rates;
-  const toolSources = useMemo(
-    () => listToolSources(tool, { pack, today: date }),
-    [tool, pack, date],
-  );
+  const { evaluation, summary, status } = useCalculation();
+  // The card paints with the keystroke. The details, mostly under the keyboard, follow that paint.
+  const deferredEvaluation = useDeferredValue(evaluation);
+  const sources = useMemo(() => listEvaluationSources(deferredEvaluation), [deferredEvaluation]);
 
   const statusAnnouncement = status?.kind === 'missing' ? undefined : status?.message;
-  useSettledAnnouncement(view ? formatLabelledText(view.headline) : statusAnnouncement);
+  useSettledAnnouncement(summary ? formatLabelledText(summary.headline) : statusAnnouncement);
 
-  const scheduleLink = result?.schedule && (
-    <ScheduleLink
-      toolId={tool.id}
-      paymentCount={result.schedule.rows.length}
-      getValues={getValues}
-    />
-  );
   return (
     <>
-      {status && <StatusCard toolId={tool.id} {...status} />}
-      {view && <ResultCard view={view} />}
-      {view && <ResultDetails view={view} scheduleLink={scheduleLink} />}
-      {result?.nextTool && <NextToolLink {...result.nextTool} />}
-      <SourceList sources={view?.sources ?? toolSources} />
+      {status && <StatusCard toolId={evaluation.tool.id} {...status} />}
+      {summary && <ResultCard view={summary} />}
+      {summary && deferredEvaluation.result && (
+        <CalculatorDetails evaluation={deferredEvaluation} getValues={getValues} />
+      )}
+      <SourceList sources={sources} />
     </>
   );
 }

@@ -8,10 +8,10 @@ import {
   createStylesHook,
   GUTTER,
   HeadlineAmount,
-  IconButton,
   SPACING,
   Text,
   Touchable,
+  useIsNarrowLayout,
 } from '../../design-system';
 import { translate } from '../../i18n';
 
@@ -24,28 +24,28 @@ interface KeyboardActionsProps {
   nextKey: string | undefined;
 }
 
-const KeyboardActions = memo(function KeyboardActions({ focus, nextKey }: KeyboardActionsProps) {
+function BarButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const styles = useStyles();
   return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const KeyboardActions = memo(function KeyboardActions({ focus, nextKey }: KeyboardActionsProps) {
+  const isNarrow = useIsNarrowLayout();
+  return (
     <>
-      {nextKey !== undefined && (
-        <IconButton
-          icon="chevron-down"
-          color="primary"
-          iconSize={22}
-          label={translate('calculator.form.nextField')}
+      {nextKey !== undefined && !isNarrow && (
+        <BarButton
+          label={translate('calculator.form.next')}
           onPress={() => focus.focusField(nextKey)}
         />
       )}
-      <Touchable
-        aria-label={translate('common.done')}
-        onPress={Keyboard.dismiss}
-        style={styles.done}
-      >
-        <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
-          {translate('common.done')}
-        </Text>
-      </Touchable>
+      <BarButton label={translate('common.done')} onPress={() => Keyboard.dismiss()} />
     </>
   );
 });
@@ -87,15 +87,16 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: GUTTER,
+    paddingRight: GUTTER - SPACING.md,
     paddingVertical: 6,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
   barWithResult: {
-    borderTopColor: `${colors.primary}29`,
+    borderTopColor: `${colors.primary}66`,
     backgroundColor: colors.primaryContainer,
   },
   summary: { flex: 1 },
-  done: { justifyContent: 'center', paddingLeft: SPACING.sm, paddingRight: GUTTER },
+  button: { justifyContent: 'center', paddingHorizontal: SPACING.md },
 }));

@@ -22,7 +22,7 @@ import { createFormFeedback, type FormFeedback } from './form-feedback';
 interface Calculation extends FormFeedback {
   inputs: RawInputs;
   evaluation: Evaluation;
-  view: ResultView | null;
+  summary: ResultView | null;
   focusedKey: string | undefined;
 }
 
@@ -47,10 +47,10 @@ export function CalculationProvider({
   const { touchedFields: blurredFields } = useFormState({ control });
   const focusedKey = useSyncExternalStore(focus.subscribe, focus.getFocusedKey);
 
-  const { inputs, evaluation, view } = useMemo(() => {
+  const { inputs, evaluation, summary } = useMemo(() => {
     const inputs = toRawInputs(values);
     const evaluation = evaluateTool(tool, inputs, environment);
-    return { inputs, evaluation, view: evaluation.result ? presentResult(evaluation) : null };
+    return { inputs, evaluation, summary: evaluation.result ? presentResult(evaluation) : null };
   }, [tool, values, environment]);
   const feedback = createFormFeedback({
     evaluation,
@@ -61,7 +61,7 @@ export function CalculationProvider({
   });
 
   return (
-    <CalculationContext value={{ ...feedback, inputs, evaluation, view, focusedKey }}>
+    <CalculationContext value={{ ...feedback, inputs, evaluation, summary, focusedKey }}>
       {children}
     </CalculationContext>
   );

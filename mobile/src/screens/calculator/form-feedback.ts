@@ -22,6 +22,8 @@ export interface FormStatus {
 export interface FormFeedback {
   /** The errors to show in red, by field key. */
   fieldErrors: Readonly<Record<string, string>>;
+  /** The first field that prevents a result, a half-typed number aside. */
+  blockingKey?: string;
   /** Null if there is a result. */
   status: FormStatus | null;
 }
@@ -88,10 +90,14 @@ export function createFormFeedback(snapshot: FormSnapshot): FormFeedback {
   }
   const fieldErrors: Record<string, string> = {};
   const emptyLabels: string[] = [];
+  let blockingKey: string | undefined;
   let status: FormStatus | undefined;
   for (const [key, error] of Object.entries(errors)) {
     const state = fields.find(({ field }) => field.key === key);
     const kind = classifyError(key, error, state, snapshot);
+    if (kind !== 'incomplete' && state) {
+      blockingKey ??= key;
+    }
     if (kind === 'invalid') {
       fieldErrors[key] = formatMessage(error);
     }
@@ -116,5 +122,5 @@ export function createFormFeedback(snapshot: FormSnapshot): FormFeedback {
       ? translate('calculator.status.missing', { labels: emptyLabels.join(', ') })
       : undefined,
   };
-  return { fieldErrors, status };
+  return { fieldErrors, blockingKey, status };
 }

@@ -6,7 +6,6 @@ import { Amount, Card, createStylesHook, GUTTER, SPACING, Text } from '../../des
 import { translate } from '../../i18n';
 import { CELL_GAP, type ColumnLayout } from './schedule-table';
 
-export const ROW_PADDING = SPACING.md;
 const MINIMUM_STACKED_CELL_WIDTH = '45%';
 
 interface RowProps {
@@ -100,7 +99,7 @@ export function StackedRow(row: RowProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: ROW_PADDING, paddingVertical: 11 },
+  row: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: GUTTER, paddingVertical: 11 },
   header: {
     alignItems: 'flex-end',
     backgroundColor: colors.background,

@@ -21,12 +21,12 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { selectEnvironment } from '../../store/environment-selector';
 import { useAppSelector } from '../../store/hooks';
 import { createScheduleTable, fitColumns, type ScheduleTable } from './schedule-table';
-import { ROW_PADDING, StackedRow, TableHeader, TableRow } from './ScheduleRows';
+import { StackedRow, TableHeader, TableRow } from './ScheduleRows';
 
 const STICKY_INDICES = [0];
 
 function ScheduleList({ view, table }: { view: ResultView; table: ScheduleTable }): ReactElement {
-  const rowWidth = useContentWidth() + 2 * (GUTTER - ROW_PADDING);
+  const rowWidth = useContentWidth();
   const fontScale = useFontScale();
   const layout = useMemo(
     () => fitColumns(table, rowWidth, fontScale),
@@ -94,5 +94,10 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACING.xxl },
-  summary: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  summary: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });
