@@ -1,16 +1,31 @@
-import { roundMoney } from '../../formatting/decimal';
-import { createMessage } from '../engine/message';
-import { asKwh, asMoney, asPrice } from '../engine/quantity';
-import type { BreakdownSection, CalculationResult, LabelledQuantity } from '../engine/result';
+import { type Decimal, roundMoney } from '../../formatting/decimal';
+import type { ToolTextKey } from '../../i18n';
+import { type AddedTax, describeExtractedNet } from '../common/added-tax';
+import { createMessage, type Message } from '../engine/message';
+import { asKwacha, asKwh, asMoney, asPrice, asRate } from '../engine/quantity';
+import type {
+  BreakdownLine,
+  BreakdownSection,
+  CalculationResult,
+  LabelledQuantity,
+} from '../engine/result';
 import {
   createHighlight,
   createMoneyLine,
   createSummedSection,
+  describeDifference,
   describeProduct,
   describeRateOnBase,
   omitZeroLine,
 } from '../engine/result-builders';
 import type { Purchase, Tariff } from './electricity-tariff';
+
+/** `K416.68 × 3%`, or `K500 − K500 ÷ 1.165` for a tax that was taken out of its gross. */
+function describeTax({ net, gross }: AddedTax, rate: Decimal, isInclusive: boolean): Message {
+  return isInclusive
+    ? describeDifference(asKwacha(gross), describeExtractedNet(gross, rate))
+    : describeRateOnBase(net, rate);
+}
 
 /** Lists each tier, with a bar of its share of the units, then the charges on top. */
 export function createPurchaseSection(purchase: Purchase, tariff: Tariff): BreakdownSection {
@@ -20,16 +35,18 @@ export function createPurchaseSection(purchase: Purchase, tariff: Tariff): Break
     amount: asMoney(charge),
     bar: tiers.length > 1 ? { part: units, whole: purchase.units } : undefined,
   }));
+  const createTaxLine = (key: ToolTextKey, tax: AddedTax, rate: Decimal): BreakdownLine =>
+    createMoneyLine(
+      createMessage(key, { rate: asRate(rate) }),
+      tax.tax,
+      describeTax(tax, rate, purchase.isTaxInclusive),
+    );
   return createSummedSection(
     [
       ...tierLines,
       ...omitZeroLine(createMoneyLine('electricity.fixedCharge', fixedCharge)),
-      createMoneyLine(
-        'electricity.excise',
-        excise.tax,
-        describeRateOnBase(excise.net, tariff.exciseRate),
-      ),
-      createMoneyLine('terms.vat', vat.tax, describeRateOnBase(vat.net, tariff.vatRate)),
+      createTaxLine('electricity.exciseAtRate', excise, tariff.exciseRate),
+      createTaxLine('electricity.vatAtRate', vat, tariff.vatRate),
     ],
     'terms.total',
   );

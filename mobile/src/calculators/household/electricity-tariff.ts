@@ -33,6 +33,8 @@ export interface Purchase {
   fixedCharge: Decimal;
   excise: AddedTax;
   vat: AddedTax;
+  /** True if the taxes were taken out of an amount, and false if they were added to a charge. */
+  isTaxInclusive: boolean;
 }
 
 export function listTariffTableIds(categories: readonly CustomerCategory[]): TableId[] {
@@ -83,7 +85,7 @@ export function priceUnits(tariff: Tariff, units: Decimal, purchasedUnits: Decim
   const fixedCharge = purchasedUnits.isZero() ? tariff.fixedCharge : ZERO;
   const excise = addTax(energyCharge.plus(fixedCharge), tariff.exciseRate);
   const vat = addTax(excise.gross, tariff.vatRate);
-  return { tiers, units, energyCharge, fixedCharge, excise, vat };
+  return { tiers, units, energyCharge, fixedCharge, excise, vat, isTaxInclusive: false };
 }
 
 /**
@@ -109,5 +111,5 @@ export function spendAmount(tariff: Tariff, amount: Decimal, priorEnergyCharge: 
     return { units: size.dividedBy(row.figure), price: row.figure, charge };
   });
   const units = sumDecimals(tiers.map((tier) => tier.units));
-  return { tiers, units, energyCharge, fixedCharge, excise, vat };
+  return { tiers, units, energyCharge, fixedCharge, excise, vat, isTaxInclusive: true };
 }

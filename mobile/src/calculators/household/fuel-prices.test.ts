@@ -44,6 +44,11 @@ test('charts no review after today', () => {
   expect(chart.points.map(({ date }) => date)).toEqual(['2024-01-01', '2024-02-01', '2024-03-01']);
 });
 
+test('charts jet fuel only since the last review that did not price it', () => {
+  const { chart } = presentTool(fuelPricesTool, { fuelType: 'jet-a1', amount: '500' });
+  expect(chart.points[0].date).toBe('2026-08-01');
+});
+
 test('the cost of some litres buys those litres', () => {
   fc.assert(
     fc.property(

@@ -1,10 +1,10 @@
 import { formatDate } from '../../formatting/dates';
 import { type Decimal, roundMoney } from '../../formatting/decimal';
-import type { RateReader } from '../../rate-pack/rate-reader';
-import { getScalesByKey } from '../../rate-pack/revisions';
+import { FUEL_TYPES, type FuelReview, listFuelReviews } from '../../rate-pack/fuel-history';
 import { defineEnumField, defineMoneyField, defineNumberField } from '../engine/fields';
 import { createMessage, type Message } from '../engine/message';
-import { asKwacha, asLitres, asMoney, asPrice, type Quantity } from '../engine/quantity';
+import { asKwacha, asLitres, asMoney, asPrice } from '../engine/quantity';
+import type { Chart } from '../engine/result';
 import {
   createHighlight,
   createLine,
@@ -14,21 +14,22 @@ import {
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 
-interface PricePoint {
-  date: string;
-  value: Quantity;
+/** Charts the reviews since the last one that lacks the product, so that no price is implied for it. */
+function createPriceChart(reviews: FuelReview[]): Chart | undefined {
+  const firstIndex = reviews.map(({ previous }) => previous === undefined).lastIndexOf(true);
+  const points = reviews
+    .slice(firstIndex)
+    .map(({ date, price }) => ({ date, value: asPrice(price) }));
+  return points.length < 2
+    ? undefined
+    : { kind: 'line', title: createMessage('fuel-prices.chartTitle'), points };
 }
 
-/** Returns the reviews that priced `fuelType`, oldest first. */
-function listPricePoints(fuelType: string, rates: RateReader): PricePoint[] {
-  return rates.listRevisions('fuel-prices').flatMap((revision) => {
-    const price = getScalesByKey(revision, 'price').get(fuelType)?.[0]?.figure;
-    return price ? [{ date: revision.asOf, value: asPrice(price) }] : [];
-  });
-}
-
-function describePriceChange(price: Decimal, previous: PricePoint): Message {
-  const change = price.minus(previous.value.value);
+function describePriceChange(
+  price: Decimal,
+  previous: NonNullable<FuelReview['previous']>,
+): Message {
+  const change = price.minus(previous.price);
   const date = formatDate(previous.date);
   if (change.isZero()) {
     return createMessage('fuel-prices.change.none', { date });
@@ -45,7 +46,7 @@ export const fuelPricesTool = defineTool({
   guideId: 'fuel-prices',
   rateTableIds: ['fuel-prices'],
   inputSchema: [
-    defineEnumField('fuelType', ['petrol', 'diesel', 'kerosene', 'jet-a1']),
+    defineEnumField('fuelType', FUEL_TYPES),
     defineEnumField('mode', ['amount', 'litres']),
     defineMoneyField('amount', { required: true }),
     defineNumberField('litres', { required: true, unit: 'litres', max: 10_000_000 }),
@@ -78,8 +79,8 @@ export const fuelPricesTool = defineTool({
           asMoney(cost),
           describeProduct(litres, asPrice(price)),
         );
-    const points = listPricePoints(fuelType, rates);
-    const previous = points[points.length - 2];
+    const reviews = listFuelReviews(rates, fuelType);
+    const previous = reviews[reviews.length - 1]?.previous;
     const isRoadFuel = fuelType === 'petrol' || fuelType === 'diesel';
     return {
       outputs: { litres, cost: asMoney(cost), pricePerLitre: asPrice(price) },
@@ -90,7 +91,7 @@ export const fuelPricesTool = defineTool({
       },
       highlights: [createHighlight('fuel-prices.outputs.pricePerLitre', asPrice(price))],
       sections: [{ lines: [answerLine] }],
-      chart: previous && { kind: 'line', title: createMessage('fuel-prices.chartTitle'), points },
+      chart: createPriceChart(reviews),
       nextTool: isRoadFuel
         ? createNextTool('trip-fuel-cost', 'fuel-prices.nextTool', { fuelType })
         : undefined,

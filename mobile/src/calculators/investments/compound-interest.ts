@@ -52,7 +52,6 @@ export const compoundInterestTool = defineTool({
     const interestWorking = createMessage('compound-interest.interestWorking', {
       rate: asTypedRate(monthlyRate.toDecimalPlaces(SHOWN_RATE_DECIMALS)),
     });
-    const yearCount = monthCount / MONTHS_PER_YEAR;
     return {
       outputs: {
         futureValue: asMoney(futureValue),
@@ -76,13 +75,11 @@ export const compoundInterestTool = defineTool({
       ],
       chart: createGrowthChart(plan, futureValue),
       notes: monthlyDeposit.isZero() ? [] : [createInfoNote('savings.monthEndNote')],
-      nextTool: Number.isInteger(yearCount)
-        ? createNextTool('inflation', 'compound-interest.nextTool', {
-            mode: 'future',
-            amount: totalDeposits,
-            yearCount,
-          })
-        : undefined,
+      nextTool: createNextTool('savings-goal', 'compound-interest.nextTool', {
+        initialDeposit: principal,
+        annualRate,
+        monthCount,
+      }),
     };
   },
 });

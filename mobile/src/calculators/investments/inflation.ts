@@ -1,5 +1,5 @@
-import { formatMonth, getYear } from '../../formatting/dates';
-import { Decimal, HUNDRED, ONE, roundMoney } from '../../formatting/decimal';
+import { formatMonth } from '../../formatting/dates';
+import { Decimal, HUNDRED, ONE, roundMoney, ZERO } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
 import {
   defineEnumField,
@@ -7,9 +7,9 @@ import {
   defineMoneyField,
   definePercentField,
 } from '../engine/fields';
-import { createMessage } from '../engine/message';
+import { createMessage, type Message } from '../engine/message';
 import { asKwacha, asMoney, asNumber, asPercent, asTypedRate } from '../engine/quantity';
-import type { CalculationResult } from '../engine/result';
+import type { CalculationResult, Chart } from '../engine/result';
 import {
   createHighlight,
   createInfoNote,
@@ -25,12 +25,45 @@ import { calculatePeriodFactor } from './growth';
 /** The year in which three zeros were dropped from the kwacha. */
 const REBASING_YEAR = 2013;
 
+interface YearlyCost {
+  axisLabel: string;
+  label: Message;
+  cost: Decimal;
+}
+
+function isDecember(period: string): boolean {
+  return period.slice(5, 7) === '12';
+}
+
 function listIndexYears(rates: RateReader): { first?: string; last?: string } {
   const years = rates
     .listIndicatorPoints('consumer-price-index')
-    .filter(({ period }) => period.slice(5, 7) === '12')
+    .filter(({ period }) => isDecember(period))
     .map(({ period }) => period.slice(0, 4));
   return { first: years[0], last: years[years.length - 1] };
+}
+
+/** Splits each year's cost into the original `amount` and what inflation has added to it. */
+function createCostChart(amount: Decimal, costs: YearlyCost[]): Chart | undefined {
+  if (costs.length < 2) {
+    return undefined;
+  }
+  return {
+    kind: 'columns',
+    title: createMessage('inflation.chart.title'),
+    seriesLabels: [
+      createMessage('inflation.chart.original'),
+      createMessage('inflation.chart.added'),
+    ],
+    columns: costs.map(({ axisLabel, label, cost }) => {
+      const added = roundMoney(cost).minus(amount);
+      return {
+        axisLabel,
+        label,
+        values: added.isNegative() ? [roundMoney(cost), ZERO] : [amount, added],
+      };
+    }),
+  };
 }
 
 function calculatePast(amount: Decimal, fromYear: number, rates: RateReader): CalculationResult {
@@ -44,8 +77,7 @@ function calculatePast(amount: Decimal, fromYear: number, rates: RateReader): Ca
   }
   const latest = rates.getLatestIndicatorPoint('consumer-price-index');
   const baseIndex = new Decimal(base.value);
-  const convert = (index: number): Decimal => roundMoney(amount.times(index).dividedBy(baseIndex));
-  const equivalentAmount = convert(latest.value);
+  const equivalentAmount = roundMoney(amount.times(latest.value).dividedBy(baseIndex));
   const cumulativeRate = asPercent(HUNDRED.times(latest.value).dividedBy(baseIndex).minus(HUNDRED));
   const month = formatMonth(latest.period);
   const label = createMessage('inflation.pastLabel', { month });
@@ -53,6 +85,14 @@ function calculatePast(amount: Decimal, fromYear: number, rates: RateReader): Ca
     describeProduct(asKwacha(amount), asNumber(latest.value)),
     asNumber(baseIndex),
   );
+  const amountPerIndexPoint = amount.dividedBy(baseIndex);
+  const costs = points
+    .filter((point) => isDecember(point.period) || point === latest)
+    .map(({ period, value }) => ({
+      axisLabel: `’${period.slice(2, 4)}`,
+      label: createMessage('inflation.chart.month', { month: formatMonth(period) }),
+      cost: period === latest.period ? equivalentAmount : amountPerIndexPoint.times(value),
+    }));
   const indexLines = [base, latest].map(({ period, value }) =>
     createLine(createMessage('inflation.index', { month: formatMonth(period) }), asNumber(value)),
   );
@@ -67,17 +107,7 @@ function calculatePast(amount: Decimal, fromYear: number, rates: RateReader): Ca
     },
     highlights: [createHighlight('inflation.outputs.cumulativeRate', cumulativeRate)],
     sections: [{ lines: [...indexLines, createMoneyLine(label, equivalentAmount, working)] }],
-    chart:
-      points.length < 2
-        ? undefined
-        : {
-            kind: 'line',
-            title: createMessage('inflation.chartTitle'),
-            points: points.map(({ period, value }) => ({
-              date: `${period.slice(0, 7)}-01`,
-              value: asMoney(convert(value)),
-            })),
-          },
+    chart: createCostChart(amount, costs),
     notes:
       fromYear < REBASING_YEAR
         ? [createInfoNote('inflation.rebasingNote', { year: REBASING_YEAR })]
@@ -89,7 +119,6 @@ function calculateFuture(
   amount: Decimal,
   yearCount: number,
   inflationRate: Decimal,
-  today: string,
 ): CalculationResult {
   const yearlyFactor = calculatePeriodFactor(inflationRate, 1);
   const totalFactor = yearlyFactor.toPower(yearCount);
@@ -101,12 +130,11 @@ function calculateFuture(
     factor: asNumber(yearlyFactor),
     count: yearCount,
   });
-  const points = [];
-  let projectedAmount = amount;
-  for (let year = 0; year <= yearCount; year += 1) {
-    const date = `${getYear(today) + year}${today.slice(4, 7)}-01`;
-    points.push({ date, value: asMoney(roundMoney(projectedAmount)) });
-    projectedAmount = projectedAmount.times(yearlyFactor);
+  const costs: YearlyCost[] = [];
+  let cost = amount;
+  for (let year = 1; year <= yearCount; year += 1) {
+    cost = cost.times(yearlyFactor);
+    costs.push({ axisLabel: String(year), label: createMessage('terms.year', { year }), cost });
   }
   // Under deflation cash gains value without bound, so the figure is given for rising prices only.
   const cashHighlights = totalFactor.greaterThan(ONE)
@@ -128,7 +156,7 @@ function calculateFuture(
       ...cashHighlights,
     ],
     sections: [{ lines: [createMoneyLine(label, equivalentAmount, working)] }],
-    chart: { kind: 'line', title: createMessage('inflation.chartTitle'), points },
+    chart: createCostChart(amount, costs),
     notes: [createInfoNote('inflation.constantRateNote', { rate: asTypedRate(inflationRate) })],
     nextTool: createNextTool('savings-goal', 'inflation.nextTool', {
       targetAmount: equivalentAmount,
@@ -170,8 +198,8 @@ export const inflationTool = defineTool({
       });
     },
   },
-  calculateResult: ({ mode, amount, fromYear, yearCount, inflationRate }, { rates, today }) =>
+  calculateResult: ({ mode, amount, fromYear, yearCount, inflationRate }, { rates }) =>
     mode === 'past'
       ? calculatePast(amount, fromYear, rates)
-      : calculateFuture(amount, yearCount, inflationRate, today),
+      : calculateFuture(amount, yearCount, inflationRate),
 });

@@ -36,6 +36,15 @@ test('shows the yield after tax beside inflation', () => {
   ]);
 });
 
+test.each([
+  ['9.1', true],
+  ['7', false],
+])('marks a yield of %s percent only if it beats inflation after tax', (yieldRate, expected) => {
+  expect(presentTool(treasuryBillsTool, { ...BILL, yieldRate }).chart.bars[1].isHighlighted).toBe(
+    expected,
+  );
+});
+
 test('notes the minimum bid only below it', () => {
   expect(runTool(treasuryBillsTool, { faceValue: '999.99' }).notes.join()).toContain(
     'smallest bid is K1,000',

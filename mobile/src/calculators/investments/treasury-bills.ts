@@ -49,7 +49,7 @@ function createYieldChart(yieldRate: Decimal, netYield: Decimal, rates: RateRead
       {
         label: createMessage('treasury-bills.chart.netYield'),
         value: asPercent(netYield),
-        isHighlighted: true,
+        isHighlighted: netYield.greaterThan(value),
       },
       {
         label: createMessage('treasury-bills.chart.inflation', { month: formatMonth(period) }),

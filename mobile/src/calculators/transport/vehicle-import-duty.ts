@@ -111,8 +111,9 @@ export const vehicleImportDutyTool = defineTool({
   help: {
     exchangeRate({ currency = 'ZMW' }, context) {
       const reference = findReferenceExchangeRate(currency, context);
+      const helpKey = currency === 'CNY' ? 'crossRateHelp' : 'referenceRateHelp';
       return reference
-        ? createMessage('vehicle-import-duty.referenceRateHelp', {
+        ? createMessage(`vehicle-import-duty.${helpKey}`, {
             currency,
             rate: asPrice(reference.rate),
             date: formatDate(reference.date),
@@ -146,8 +147,8 @@ export const vehicleImportDutyTool = defineTool({
         totalTaxes: asMoney(taxes.total),
       },
       highlights: [
-        createHighlight('vehicle-import-duty.outputs.totalTaxes', asMoney(taxes.total)),
         createHighlight('vehicle-import-duty.vehicleCost', asMoney(cif)),
+        createHighlight('vehicle-import-duty.outputs.totalTaxes', asMoney(taxes.total)),
       ],
       shares: [
         { label: createMessage('vehicle-import-duty.shares.vehicle'), value: cif },
