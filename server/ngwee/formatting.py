@@ -1,8 +1,12 @@
-"""Dates, sizes and counts as operators read them."""
+"""Dates, sizes, counts and file names as operators read them."""
 
 from datetime import date, datetime
 
+from werkzeug.utils import secure_filename
+
 from ngwee.clock import ZAMBIA_TIME_ZONE
+
+MAX_FILE_NAME_LENGTH = 100
 
 
 def format_date(day: date | str) -> str:
@@ -24,3 +28,8 @@ def format_megabytes(byte_count: int) -> str:
 def format_count(count: int, noun: str) -> str:
     """Format `count` with a `noun` whose plural ends in s: "1 table", "1,200 tables"."""
     return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"
+
+
+def format_file_name(uploaded_name: str | None) -> str:
+    """Return an uploaded file's name with no directory, markup or control character."""
+    return secure_filename(uploaded_name or "")[-MAX_FILE_NAME_LENGTH:] or "unnamed"

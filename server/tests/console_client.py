@@ -30,7 +30,7 @@ def _read_form_values(form):
 
 
 class ConsoleClient(FlaskClient):
-    def submit_form(self, page, button_label, values=None):
+    def submit_form(self, page, button_label, values=None, action=None):
         """Press a button on the response `page`. Keys of `values` are labels or field names."""
         buttons = parse_page(page).select("form button")
         form = next(b for b in buttons if b.get_text().strip() == button_label).find_parent("form")
@@ -43,7 +43,7 @@ class ConsoleClient(FlaskClient):
             data.setlist(
                 names_by_label.get(key, key), value if isinstance(value, list) else [value]
             )
-        action = form.get("action", page.request.full_path)
+        action = action or form.get("action", page.request.full_path)
         return self.post(action, data=data, follow_redirects=True)
 
     def sign_in(self, email=OPERATOR_EMAIL, password=OPERATOR_PASSWORD):

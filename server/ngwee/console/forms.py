@@ -1,5 +1,6 @@
 """Base class and field types of console forms."""
 
+from datetime import date
 from typing import Any
 
 from flask import render_template
@@ -27,7 +28,8 @@ class IsoDateField(DateField):
         try:
             super().process_formdata(valuelist)
         except ValueError as error:
-            raise ValueError("Enter a real date, such as 2027-01-31.") from error
+            example = date(2027, 1, 31).strftime(self.format[0])
+            raise ValueError(f"Enter a real date, such as {example}.") from error
 
 
 def validate_storable(_form: BaseForm, field: Field) -> None:

@@ -7,6 +7,7 @@ from heroicons.jinja import heroicon_outline
 
 from ngwee import formatting
 from ngwee.console.access import get_current_operator
+from ngwee.rate_packs import figures
 
 
 @dataclass(frozen=True)
@@ -44,9 +45,9 @@ def init_templating(app: Flask) -> None:
     app.jinja_env.lstrip_blocks = True
     app.jinja_env.globals.update(
         icon=render_icon,
+        figures=figures,
         get_current_operator=get_current_operator,
         navigation_items=NAVIGATION_ITEMS,
-        has_endpoint=lambda endpoint: endpoint in app.view_functions,
     )
     app.jinja_env.filters.update(
         date=formatting.format_date,

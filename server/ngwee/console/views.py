@@ -6,9 +6,15 @@ from sqlalchemy import select
 
 from ngwee.audiences import CONSOLE_PREFIX
 from ngwee.audit import AuditEvent
-from ngwee.console.access import allow_anonymous
+from ngwee.console.access import allow_anonymous, get_current_operator
 from ngwee.console.pagination import paginate_rows
+from ngwee.crash_reports.store import list_crash_causes
+from ngwee.rate_packs.drafts import load_open_workspace
+from ngwee.rate_packs.parts import join_parts
+from ngwee.rate_packs.review_status import list_stale_tables
+from ngwee.rate_packs.scheduling import list_scheduled_workspaces
 
+DASHBOARD_CAUSE_COUNT = 3
 FONT_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
 
 blueprint = Blueprint("console", __name__, url_prefix=CONSOLE_PREFIX)
@@ -16,7 +22,16 @@ blueprint = Blueprint("console", __name__, url_prefix=CONSOLE_PREFIX)
 
 @blueprint.get("/")
 def show_dashboard() -> str:
-    return render_template("console/more.html")
+    workspace = load_open_workspace(get_current_operator())
+    tables = join_parts(workspace.published_parts)["tables"].values()
+    return render_template(
+        "console/dashboard.html",
+        workspace=workspace,
+        scheduled_workspaces=list_scheduled_workspaces(),
+        stale_tables=list_stale_tables(),
+        unconfirmed_tables=[t for t in tables if t["verificationStatus"] == "unconfirmed"],
+        crash_causes=list_crash_causes(DASHBOARD_CAUSE_COUNT),
+    )
 
 
 @blueprint.get("/audit")

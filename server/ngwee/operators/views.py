@@ -44,12 +44,7 @@ def _is_rejected(response: Response) -> bool:
 @blueprint.route("/sign-in", methods=["GET", "POST"])
 @allow_anonymous
 @limiter.limit(CLIENT_FAILURE_LIMIT, methods=["POST"], deduct_when=_is_rejected)
-@limiter.limit(
-    ACCOUNT_FAILURE_LIMIT,
-    key_func=_get_submitted_email_key,
-    methods=["POST"],
-    deduct_when=_is_rejected,
-)
+@limiter.limit(ACCOUNT_FAILURE_LIMIT, key_func=_get_submitted_email_key, methods=["POST"])
 def sign_in() -> ResponseReturnValue:
     if current_user.is_authenticated:
         return _redirect_to_next_page()
@@ -57,11 +52,19 @@ def sign_in() -> ResponseReturnValue:
     if form.validate_on_submit():
         operator_session = accounts.start_session(form.email.data or "", form.password.data or "")
         if operator_session:
+            _clear_attempt_counts()
             session.clear()
             login_user(operator_session)
             return _redirect_to_next_page()
         form.form_errors.append("That email and password don’t match an account.")
     return render_form_page("console/accounts/sign_in.html", form)
+
+
+def _clear_attempt_counts() -> None:
+    """Attempts on an account are counted before they run, so concurrent guesses count too."""
+    for request_limit in limiter.current_limits:
+        if _get_submitted_email_key() in request_limit.request_args:
+            limiter.limiter.clear(request_limit.limit, *request_limit.request_args)
 
 
 def _redirect_to_next_page() -> Response:

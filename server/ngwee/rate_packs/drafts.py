@@ -25,10 +25,14 @@ class StaleStateError(Exception):
     """The draft or the published pack changed after the submitted form was rendered."""
 
 
+def load_open_workspace(operator: Operator) -> Workspace:
+    return load_workspace(find_open_draft(operator))
+
+
 def lock_workspace(operator: Operator, state_token: str | None = None) -> Workspace:
     """Lock and load the operator's workspace. A `state_token`, if given, must be current."""
     lock_packs()
-    workspace = load_workspace(find_open_draft(operator))
+    workspace = load_open_workspace(operator)
     if state_token is not None and state_token != workspace.state_token:
         raise StaleStateError
     return workspace

@@ -28,8 +28,9 @@ def split_pack(pack: JsonObject) -> Parts:
         if field_name == "tables":
             parts |= {f"table:{table_id}": table for table_id, table in value.items()}
         elif field_name == "indicators":
+            parts |= {f"indicator:{point['indicator']}": [] for point in value}
             for point in sorted(value, key=lambda point: point["period"]):
-                parts.setdefault(f"indicator:{point['indicator']}", []).append(point)
+                parts[f"indicator:{point['indicator']}"].append(point)
         elif field_name not in HEADER_FIELDS:
             parts[f"field:{field_name}"] = value
     return parts

@@ -16,7 +16,7 @@ from ngwee.rate_packs.drafts import StaleStateError, lock_empty_workspace
 from ngwee.rate_packs.models import PackDraft
 from ngwee.rate_packs.problems import InvalidPackError
 from ngwee.rate_packs.publishing import publish_workspace
-from ngwee.rate_packs.queries import lock_packs
+from ngwee.rate_packs.queries import list_scheduled_drafts, lock_packs
 from ngwee.rate_packs.workspace import Workspace, load_workspace
 
 
@@ -31,22 +31,22 @@ def schedule_workspace(workspace: Workspace, day: date, actor: str) -> None:
     db.session.commit()
 
 
-def find_scheduled_draft(draft_id: int) -> PackDraft | None:
-    return db.session.scalar(
+def list_scheduled_workspaces() -> list[Workspace]:
+    return [load_workspace(draft) for draft in list_scheduled_drafts()]
+
+
+def get_scheduled_draft(draft_id: int) -> PackDraft:
+    draft = db.session.scalar(
         select(PackDraft).filter_by(id=draft_id).where(PackDraft.scheduled_date.is_not(None))
     )
-
-
-def _lock_scheduled_draft(draft_id: int) -> PackDraft:
-    lock_packs()
-    draft = find_scheduled_draft(draft_id)
     if draft is None:
         raise StaleStateError
     return draft
 
 
 def cancel_scheduled_draft(draft_id: int, operator: Operator) -> None:
-    draft = _lock_scheduled_draft(draft_id)
+    lock_packs()
+    draft = get_scheduled_draft(draft_id)
     summary = f"Cancelled a scheduled publication: {load_workspace(draft).summary}"
     record_audit_event(operator.email, "pack.unscheduled", summary)
     db.session.delete(draft)
@@ -56,7 +56,7 @@ def cancel_scheduled_draft(draft_id: int, operator: Operator) -> None:
 def reopen_scheduled_draft(draft_id: int, operator: Operator) -> None:
     """Make a scheduled draft the open draft of `operator`, who need not be its author."""
     lock_empty_workspace(operator)
-    draft = _lock_scheduled_draft(draft_id)
+    draft = get_scheduled_draft(draft_id)
     summary = f"Moved a scheduled publication back to a draft: {load_workspace(draft).summary}"
     record_audit_event(operator.email, "pack.unscheduled", summary)
     draft.operator = operator

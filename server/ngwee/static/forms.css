@@ -62,7 +62,8 @@ legend {
   background: var(--surface);
 }
 
-.control input[inputmode='decimal'] {
+.control input[inputmode='decimal'],
+.control input.figure-input {
   font-size: 1.25rem;
   font-weight: 600;
   font-variant-numeric: tabular-nums;
@@ -121,15 +122,40 @@ legend {
   height: 22px;
 }
 
-.field-pair {
+.scale {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
-  gap: 12px;
+  gap: 8px;
 }
 
-.field-pair + .field-pair {
-  padding-top: 16px;
-  border-top: 1px solid var(--border);
+.scale legend {
+  color: var(--text);
+  font-size: 0.9375rem;
+}
+
+.band {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  align-items: start;
+  gap: 8px;
+}
+
+.band .field > label {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+.band .control {
+  gap: 4px;
+  padding: 0 10px;
+}
+
+.band .control input.figure-input,
+.band .affix {
+  font-size: clamp(0.9375rem, 4.4vw, 1.125rem);
+}
+
+.band > p {
+  padding: 15px 11px;
 }
 
 .segmented {
@@ -168,4 +194,29 @@ legend {
 form:has([name='timing'][value='now']:checked) .when-scheduled,
 form:has([name='timing'][value='later']:checked) .when-immediate {
   display: none;
+}
+
+.icon-affix {
+  display: flex;
+}
+
+.options {
+  margin: -12px 0;
+}
+
+.options[open] {
+  margin-bottom: 0;
+}
+
+.checklist {
+  max-height: 264px;
+  padding: 4px 14px;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  font-size: 0.875rem;
+}
+
+.checklist .checkbox {
+  padding: 4px 0;
 }

@@ -164,6 +164,11 @@ section.stack {
   box-shadow: 0 8px 32px rgb(0 0 0 / 22%);
 }
 
+.columns > :is(section, .stack) > .section-header:first-child,
+.columns > .stack > section:first-child > .section-header {
+  margin-top: 0;
+}
+
 .action-bar .button {
   flex: none;
 }
@@ -234,5 +239,32 @@ section.stack {
     margin-top: auto;
     padding-top: 16px;
     text-align: center;
+  }
+}
+
+.hero {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 16px;
+}
+
+.hero .row-text {
+  flex-basis: 280px;
+  gap: 4px;
+}
+
+.submit-bar {
+  position: sticky;
+  bottom: var(--tab-bar-height);
+  display: grid;
+  margin: -12px 0;
+  padding: 12px 0;
+  background: var(--background);
+}
+
+@media (max-width: 599px) {
+  .hero > * {
+    flex-grow: 1;
   }
 }

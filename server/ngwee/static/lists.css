@@ -124,7 +124,8 @@ tbody tr {
   text-decoration: none;
 }
 
-.difference > .caption {
+.difference > .notice {
+  margin-top: 6px;
   flex-basis: 100%;
 }
 
@@ -154,4 +155,16 @@ tbody tr {
   max-width: 100%;
   border: 1px solid var(--border);
   border-radius: 20px;
+}
+
+.difference-group h3 {
+  padding-bottom: 8px;
+}
+
+.card.stack > h2 + .difference-group:has(h3) {
+  margin-top: -14px;
+}
+
+.row-trailing:not(:has(*)) {
+  display: none;
 }

@@ -11,7 +11,7 @@
 <div class="shell">
   <nav class="sidebar" aria-label="Sections">
     {{ ui.brand() }}
-    {% for item in navigation_items if has_endpoint(item.endpoint) %}
+    {% for item in navigation_items %}
     {{ navigation_link(item.endpoint, item.icon_name, item.label, item.section == section) }}
     {% endfor %}
     <div class="sidebar-footer">
@@ -33,7 +33,7 @@
   </main>
   <nav class="tab-bar" aria-label="Sections">
     {% set tab_items = navigation_items | selectattr("tab_label") | list %}
-    {% for item in tab_items if has_endpoint(item.endpoint) %}
+    {% for item in tab_items %}
     {{ navigation_link(item.endpoint, item.icon_name, item.tab_label, item.section == section) }}
     {% endfor %}
     {{ navigation_link("console.list_more_sections", "ellipsis-horizontal-circle", "More", section not in tab_items | map(attribute="section")) }}

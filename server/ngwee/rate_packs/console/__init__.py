@@ -1,0 +1,1 @@
+"""Console pages for editing, reviewing and publishing packs."""

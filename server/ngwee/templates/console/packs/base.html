@@ -1,0 +1,2 @@
+{% extends "console/base.html" %}
+{% import "console/packs/macros.html" as packs %}

@@ -1,0 +1,16 @@
+"""Concurrent calls for tests of locking."""
+
+import threading
+from concurrent.futures import ThreadPoolExecutor
+
+
+def run_concurrently(*functions):
+    """Start `functions` at the same moment, each in its own thread, and return their results."""
+    barrier = threading.Barrier(len(functions))
+
+    def call_after_barrier(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(call_after_barrier, functions))
