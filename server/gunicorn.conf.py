@@ -1,5 +1,6 @@
 """gunicorn's settings. It reads this file when it starts in this directory."""
 
+import logging
 import os
 
 from ngwee.logging_config import LOGGING_CONFIG, GunicornLogger
@@ -16,5 +17,7 @@ threads = MAX_SOCKET_COUNT + REQUEST_THREAD_COUNT
 keepalive = 75
 # Open sockets never finish by themselves; their clients reconnect.
 graceful_timeout = 10
+control_socket_disable = True
 logger_class = GunicornLogger
 logconfig_dict = LOGGING_CONFIG
+logging.captureWarnings(True)

@@ -6,6 +6,7 @@ from flask_socketio import emit, join_room
 from flask_wtf.csrf import validate_csrf
 from wtforms import ValidationError
 
+from ngwee.console.converters import MAX_ROW_ID
 from ngwee.extensions import db
 from ngwee.feed import clear_feed_cache
 from ngwee.fx.imports import IMPORT_PROGRESS_EVENT
@@ -18,7 +19,6 @@ from ngwee.sockets import get_socket_server
 
 FEED_NAMESPACE = "/fx"
 CONSOLE_NAMESPACE = "/console"
-MAX_JOB_ID = 2**31 - 1
 
 
 def init_live_updates(app: Flask) -> None:
@@ -50,7 +50,7 @@ def connect_operator(auth: object = None) -> bool:
     except ValidationError:
         return False
     job_id = auth.get("jobId")
-    if type(job_id) is not int or not 0 < job_id <= MAX_JOB_ID:
+    if type(job_id) is not int or not 0 < job_id <= MAX_ROW_ID:
         return False
     start_event_listener()
     join_room(_get_room(job_id))

@@ -22,7 +22,7 @@ from ngwee.fx.importer.records import RateFileError
 from ngwee.fx.models import RateImport
 
 RECENT_IMPORT_COUNT = 5
-IMPORT_PATH = "/imports/<int(max=2147483647):import_id>"
+IMPORT_PATH = "/imports/<row_id:import_id>"
 
 blueprint = Blueprint("fx_console", __name__, url_prefix=f"{CONSOLE_PREFIX}/exchange-rates")
 blueprint.add_app_template_global(list_currency_statuses)

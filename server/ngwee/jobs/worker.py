@@ -14,3 +14,4 @@ celery = create_app().extensions["celery"]
 @signals.setup_logging.connect
 def configure_logging(**_arguments: Any) -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
+    logging.captureWarnings(True)

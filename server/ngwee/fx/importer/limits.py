@@ -1,4 +1,6 @@
-"""The importer's stated limits. The Bank of Zambia's workbook is about a fifth of each."""
+"""The importer's stated limits. The Bank of Zambia's workbook uses a quarter of each or less."""
+
+from zipfile import ZipFile
 
 from ngwee.fx.importer.records import RateFileError
 
@@ -7,8 +9,9 @@ MAX_FILE_BYTES = 5 * MEGABYTE
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 40
 MAX_UNPACKED_BYTES = 16 * MEGABYTE
-# openpyxl streams worksheets, but builds objects for all of the styles and shared strings.
-MAX_UNPACKED_METADATA_BYTES = 4 * MEGABYTE
+# openpyxl builds an object for each XML element of a row, of the styles and of the strings.
+MAX_SHEET_ELEMENT_COUNT = 400_000
+MAX_OTHER_ELEMENT_COUNT = 50_000
 
 
 def check_file_size(byte_count: int) -> None:
@@ -23,13 +26,22 @@ def check_row_count(row_count: int) -> None:
         raise RateFileError(f"The file has more than the limit of {MAX_ROW_COUNT:,} rows.")
 
 
-def check_unpacked_size(total_bytes: int, metadata_bytes: int) -> None:
-    if total_bytes > MAX_UNPACKED_BYTES:
+def check_workbook_size(archive: ZipFile) -> None:
+    # `zipfile` never reads a member past its declared size.
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
         raise RateFileError(
             f"The workbook unpacks to more than the limit of {MAX_UNPACKED_BYTES // MEGABYTE} MB."
         )
-    if metadata_bytes > MAX_UNPACKED_METADATA_BYTES:
-        raise RateFileError(
-            "The workbook's styles, text and pictures unpack to more than the limit of "
-            f"{MAX_UNPACKED_METADATA_BYTES // MEGABYTE} MB. Save it as CSV and upload that."
-        )
+    sheet_element_count = other_element_count = 0
+    for member in archive.infolist():
+        content = archive.read(member)
+        element_count = content.count(b"<") - content.count(b"</")
+        if "/worksheets/" in member.filename:
+            sheet_element_count += element_count
+        else:
+            other_element_count += element_count
+    advice = "Save the sheet of rates as CSV and upload that."
+    if sheet_element_count > MAX_SHEET_ELEMENT_COUNT:
+        raise RateFileError(f"The workbook has too many cells. {advice}")
+    if other_element_count > MAX_OTHER_ELEMENT_COUNT:
+        raise RateFileError(f"The workbook has too many styles, texts or pictures. {advice}")

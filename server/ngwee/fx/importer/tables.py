@@ -55,7 +55,8 @@ def _read_text(content: bytes) -> Table | None:
 
 def _read_workbook(content: bytes) -> Table | None:
     try:
-        _check_archive(content)
+        with ZipFile(io.BytesIO(content)) as archive:
+            limits.check_workbook_size(archive)
         with (
             warnings.catch_warnings(action="ignore", category=UserWarning),
             closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook,
@@ -70,18 +71,6 @@ def _read_workbook(content: bytes) -> Table | None:
         raise
     except Exception as error:  # openpyxl has no exception type of its own for malformed parts.
         raise RateFileError("The file is damaged or is not an .xlsx workbook.") from error
-
-
-def _check_archive(content: bytes) -> None:
-    """Check the declared sizes; `zipfile` never reads a member past its declared size."""
-    with ZipFile(io.BytesIO(content)) as archive:
-        members = archive.infolist()
-    limits.check_unpacked_size(
-        total_bytes=sum(member.file_size for member in members),
-        metadata_bytes=sum(
-            member.file_size for member in members if "/worksheets/" not in member.filename
-        ),
-    )
 
 
 def _select_table(candidates: Iterable[Iterable[Sequence[object]]]) -> Table | None:
