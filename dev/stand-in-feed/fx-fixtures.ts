@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { FxLatest } from '../../mobile/src/api/types.gen';
 import { DEV_DIRECTORY } from '../support/paths';
 
 type Point = [date: string, kwachaPerUnit: number];
@@ -43,7 +44,7 @@ function invertRate([, kwachaPerUnit]: Point): number {
   return Number((1 / kwachaPerUnit).toPrecision(10));
 }
 
-export function createFxLatest(): object {
+export function createFxLatest(): FxLatest {
   return {
     date: NEWEST_DATE,
     fetchedAt: `${NEWEST_DATE}T14:00:00Z`,

@@ -73,6 +73,17 @@ export class PreviewApp {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Returns the stored value of `key` without its envelope, or undefined if there is none. */
+  async readStorage(key: string): Promise<unknown> {
+    const text = await this.page.evaluate((storageKey) => localStorage.getItem(storageKey), key);
+    return text === null ? undefined : (JSON.parse(text) as { value: unknown }).value;
+  }
+
+  async listStorageKeys(keyPrefix = ''): Promise<string[]> {
+    const keys = await this.page.evaluate(() => Object.keys(localStorage));
+    return keys.filter((key) => key.startsWith(keyPrefix));
+  }
+
   private async blockFeedWhileOffline(): Promise<void> {
     const feedPattern = `${this.options.apiUrl}/**`;
     await this.page.unroute(feedPattern);

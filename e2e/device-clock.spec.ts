@@ -1,0 +1,17 @@
+import { BUNDLED_PACK } from '../mobile/src/rate-pack/bundled-pack';
+import { openCalculator } from './support/calculator';
+import { expect, test } from './support/fixtures';
+
+test.use({ timezoneId: 'America/New_York' });
+
+test("the badge shows the pack's own date west of UTC", async ({ app }) => {
+  await app.launch();
+
+  await expect(app.getByText(`Rates as of ${BUNDLED_PACK.effectiveDate}`)).toBeVisible();
+});
+
+test('a clock reset to 2010 still gives current rates', async ({ app, page }) => {
+  await openCalculator(app, 'paye', { grossPay: '40000' }, { now: '2010-01-01T00:00:00Z' });
+
+  await expect(page.getByTestId('result-card')).toContainText('K25,237.20');
+});
