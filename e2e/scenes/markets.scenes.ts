@@ -25,6 +25,6 @@ defineScenes('markets', {
       hasKeyboard: true,
     });
     await page.getByLabel('Tank size').fill('80');
-    await app.getByText('K2,830.40').waitFor();
+    await page.getByTestId('keyboard-bar').getByText('K2,830.40').waitFor();
   },
 });

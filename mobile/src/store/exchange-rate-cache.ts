@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { FxLatest } from '../api/types.gen';
 import { CURRENCIES, type Currency } from '../calculators/exchange/currencies';
 import { isIsoDate } from '../formatting/dates';
 import { Decimal } from '../formatting/decimal';
@@ -23,32 +24,7 @@ const timestampSchema = v.pipe(
 /** The same bounds hold in both directions of a rate. */
 const rateSchema = v.pipe(v.number(), v.minValue(1e-6), v.maxValue(1e6));
 
-/** Ignores the currencies that this release does not know. */
-function createCurrencyMapSchema<Value>(
-  valueSchema: v.GenericSchema<unknown, Value>,
-): v.GenericSchema<unknown, Partial<Record<Currency, Value>>> {
-  return v.object(v.entriesFromList(CURRENCIES, v.optional(valueSchema)));
-}
-
-/** The body of `GET /fx/latest` and of the socket's `rates` event. */
-export const latestReplySchema = v.object({
-  date: dateSchema,
-  fetchedAt: timestampSchema,
-  rates: v.pipe(
-    createCurrencyMapSchema(rateSchema),
-    v.check((rates) => Object.keys(rates).length > 0),
-  ),
-  rateDates: v.optional(createCurrencyMapSchema(dateSchema)),
-  previousRates: v.optional(createCurrencyMapSchema(rateSchema)),
-});
-
-const pointsSchema = v.pipe(
-  v.array(v.tuple([dateSchema, rateSchema])),
-  v.everyItem(([date], index, points) => date > (points[index - 1]?.[0] ?? '')),
-);
-
-/** The body of `GET /fx/history`. */
-export const historyReplySchema = v.object({ pair: v.string(), points: pointsSchema });
+// These schemas describe the stored format. A reply must satisfy them too before it is shown.
 
 const fxRateSchema = v.object({
   pair: v.picklist(CURRENCIES),
@@ -70,12 +46,14 @@ export const latestRatesSchema = v.object({
 
 export const rateHistorySchema = v.object({
   /** `[date, kwachaPerUnit]`, oldest first. */
-  points: v.pipe(pointsSchema, v.nonEmpty()),
+  points: v.pipe(
+    v.array(v.tuple([dateSchema, rateSchema])),
+    v.nonEmpty(),
+    v.everyItem(([date], index, points) => date > (points[index - 1]?.[0] ?? '')),
+  ),
   etag: v.nullable(v.string()),
 });
 
-export type LatestReply = v.InferOutput<typeof latestReplySchema>;
-export type FxRate = v.InferOutput<typeof fxRateSchema>;
 export type LatestRates = v.InferOutput<typeof latestRatesSchema>;
 export type RateHistory = v.InferOutput<typeof rateHistorySchema>;
 
@@ -86,11 +64,11 @@ export function toKwachaPerUnit(unitsPerKwacha: number): Decimal {
   return new Decimal(1).dividedBy(unitsPerKwacha).toSignificantDigits(RATE_SIGNIFICANT_DIGITS);
 }
 
-export function toLatestRates(reply: LatestReply, etag: string | null, now: Date): LatestRates {
+export function toLatestRates(reply: FxLatest, etag: string | null, now: Date): LatestRates {
   const rows = CURRENCIES.flatMap((pair) => {
     const rate = reply.rates[pair];
-    const previousRate = reply.previousRates?.[pair];
-    const date = reply.rateDates?.[pair] ?? reply.date;
+    const previousRate = reply.previousRates[pair];
+    const date = reply.rateDates[pair] ?? reply.date;
     return rate === undefined
       ? []
       : [{ pair, rate, previousRate, date, fetchedAt: now.toISOString() }];

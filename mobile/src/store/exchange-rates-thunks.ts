@@ -1,17 +1,16 @@
 import * as v from 'valibot';
 
+import { vFxHistory, vFxLatest } from '../api/valibot.gen';
 import type { Currency } from '../calculators/exchange/currencies';
 import type { FeedResult } from '../services/feed-client';
 import { selectIsConfirmedOnline } from './device-slice';
 import {
   getHistoryKey,
   type HistoryRange,
-  historyReplySchema,
   isOlderThan,
   LATEST_RATES_KEY,
   type LatestRates,
   latestRatesSchema,
-  latestReplySchema,
   mergeLatestRates,
   type RateHistory,
   rateHistorySchema,
@@ -47,11 +46,11 @@ export function loadLatestRates(): AppThunk<Promise<void>> {
   };
 }
 
-/** Shows and stores `rates` unless they are older than the cache. Returns whether it did. */
+/** Shows and stores `rates` unless they are invalid or older than the cache. Returns if it did. */
 function acceptLatestRates(rates: LatestRates): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { storage }) => {
     const cached = selectLatestRates(getState());
-    if (cached && isOlderThan(rates, cached)) {
+    if (!v.is(latestRatesSchema, rates) || (cached && isOlderThan(rates, cached))) {
       return false;
     }
     dispatch(receiveLatestRates(rates));
@@ -68,7 +67,7 @@ export function refreshLatestRates(): AppThunk<Promise<void>> {
     dispatch(startLatestRequest());
     const { latest: cached, latestRequestId: requestId } = getState().exchangeRates;
     const result = await feed.get('/fx/latest', {
-      schema: latestReplySchema,
+      schema: vFxLatest,
       maximumBytes: MAXIMUM_LATEST_BYTES,
       etag: cached?.etag,
     });
@@ -104,7 +103,7 @@ export function refreshLatestRatesIfDue(): AppThunk<Promise<void>> {
 /** Applies the payload of the socket's `rates` event. An invalid payload is ignored. */
 export function receivePushedRates(payload: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const reply = v.safeParse(latestReplySchema, payload);
+    const reply = v.safeParse(vFxLatest, payload);
     if (reply.success) {
       await dispatch(acceptLatestRates(toLatestRates(reply.output, null, services.clock.getNow())));
     }
@@ -130,13 +129,13 @@ export function loadCachedHistory(
   };
 }
 
-function getLastDate(history: Pick<RateHistory, 'points'> | undefined): string {
+function getLastDate(history: RateHistory | undefined): string {
   return history?.points.at(-1)?.[0] ?? '';
 }
 
 /** Returns the request's status, and the history to cache if `result` holds a usable one. */
 function interpretHistoryResult(
-  result: FeedResult<v.InferOutput<typeof historyReplySchema>>,
+  result: FeedResult<v.InferOutput<typeof vFxHistory>>,
   currency: Currency,
   cached: RateHistory | undefined,
 ): { status: RequestStatus; history?: RateHistory } {
@@ -147,9 +146,12 @@ function interpretHistoryResult(
   if (body.points.length === 0) {
     return { status: 'empty' };
   }
-  return body.pair !== currency || getLastDate(body) < getLastDate(cached)
-    ? { status: 'failed' }
-    : { status: 'succeeded', history: { points: body.points, etag } };
+  const history = { points: body.points, etag };
+  const isUsable =
+    body.pair === currency &&
+    v.is(rateHistorySchema, history) &&
+    getLastDate(history) >= getLastDate(cached);
+  return isUsable ? { status: 'succeeded', history } : { status: 'failed' };
 }
 
 /** Shows the cached range, then requests it with its ETag. */
@@ -164,7 +166,7 @@ export function refreshHistory(currency: Currency, range: HistoryRange): AppThun
     await dispatch(loadCachedHistory(currency, range));
     const cached = selectHistoryEntry(getState(), currency, range).history;
     const result = await feed.get('/fx/history', {
-      schema: historyReplySchema,
+      schema: vFxHistory,
       params: { pair: currency, range },
       maximumBytes: MAXIMUM_HISTORY_BYTES,
       etag: cached?.etag,

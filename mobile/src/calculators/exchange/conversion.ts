@@ -1,12 +1,11 @@
+import type { RatePack } from '../../api/types.gen';
 import { formatDate } from '../../formatting/dates';
 import { type Decimal, roundMoney } from '../../formatting/decimal';
 import { formatMoney } from '../../formatting/numbers';
 import { translate, translateToolText } from '../../i18n';
-import type { RatePack } from '../../api/types.gen';
 import { RateReader } from '../../rate-pack/rate-reader';
-import { parseFieldValue } from '../engine/field-values';
 import { defineMoneyField, type NumericField, type RawInputs } from '../engine/fields';
-import { formatMessage } from '../engine/message';
+import { parseRequiredDecimal } from '../engine/parse-required-decimal';
 import type { ResultView, SourceView } from '../engine/result-view';
 import { listUsedSources } from '../engine/sources';
 import {
@@ -71,18 +70,12 @@ export function convertAmount(
   { currency, direction, amount: amountText }: ConversionInputs,
   { rate, date }: DatedRate,
 ): { conversion: Conversion; error?: undefined } | { conversion?: undefined; error: string } {
-  const text = amountText.trim();
-  if (text === '') {
-    return { error: translateToolText('errors.required') };
-  }
   const isToKwacha = direction === 'to-kwacha';
-  const digits = isToKwacha ? text.replace(SYMBOL_PATTERNS[currency], '') : text;
-  const parsed = parseFieldValue(AMOUNT_FIELDS[direction], digits);
-  if ('error' in parsed) {
-    return { error: formatMessage(parsed.error) };
+  const digits = isToKwacha ? amountText.trim().replace(SYMBOL_PATTERNS[currency], '') : amountText;
+  const { value: amount, error } = parseRequiredDecimal(AMOUNT_FIELDS[direction], digits);
+  if (!amount) {
+    return { error };
   }
-  // A money field parses to a Decimal.
-  const amount = parsed.value as Decimal;
   const convertedAmount = roundMoney(isToKwacha ? amount.times(rate) : amount.dividedBy(rate));
   return { conversion: { currency, direction, amount, convertedAmount, rate, date } };
 }

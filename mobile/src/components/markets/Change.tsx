@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, type TextVariant } from '../../design-system';
+import { Icon, Text, type TextVariant, useFontScale } from '../../design-system';
 import { Decimal } from '../../formatting/decimal';
 import { formatMoney, formatPercent } from '../../formatting/numbers';
 import { translate } from '../../i18n';
@@ -38,6 +38,7 @@ export function describeChange({ direction, amount }: ChangeView): string {
   return translate(`markets.change.${direction}`, { amount });
 }
 
+const ARROW_SIZE = 13;
 const DIRECTION_COLORS = { up: 'copper', down: 'primary', none: 'textSecondary' } as const;
 
 interface ChangeProps {
@@ -49,9 +50,10 @@ interface ChangeProps {
 export function Change({ change, variant = 'caption' }: ChangeProps): ReactElement {
   const { direction, amount } = change;
   const color = DIRECTION_COLORS[direction];
+  const arrowSize = ARROW_SIZE * useFontScale();
   return (
     <View style={styles.change}>
-      {direction !== 'none' && <Icon name={`caret-${direction}`} size={13} color={color} />}
+      {direction !== 'none' && <Icon name={`caret-${direction}`} size={arrowSize} color={color} />}
       <Text
         isTabular
         variant={variant}

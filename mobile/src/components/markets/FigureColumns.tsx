@@ -41,7 +41,7 @@ export function FigureColumn({ label, date, children }: FigureColumnProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
   stack: { gap: SPACING.md },
   column: { gap: 1 },
   date: { fontFamily: FONT_FAMILIES.regular },

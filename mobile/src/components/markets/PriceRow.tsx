@@ -43,7 +43,7 @@ export function PriceRow({
   const figure = price !== undefined && (
     <View style={styles.trailing}>
       {!isNarrow && sparkline}
-      <View style={!isNarrow && styles.figure}>
+      <View style={isNarrow ? styles.narrowFigure : styles.figure}>
         <Amount>{price}</Amount>
         {change && <Change change={change} />}
       </View>
@@ -85,5 +85,12 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  narrowFigure: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   figure: { minWidth: MIN_FIGURE_WIDTH, alignItems: 'flex-end' },
 });

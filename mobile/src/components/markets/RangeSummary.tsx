@@ -3,10 +3,18 @@ import { View } from 'react-native';
 
 import { Amount } from '../../design-system';
 import { findExtremes, type SeriesPoint } from '../../design-system/charts/line-geometry';
-import { formatDate } from '../../formatting/dates';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDayAndMonth,
+  formatShortMonthAndYear,
+} from '../../formatting/dates';
 import { translate } from '../../i18n';
 import { Change, computePercentChange } from './Change';
 import { FigureColumn, FigureColumns } from './FigureColumns';
+
+/** A longer range is dated by its first month, a shorter one by its first day. */
+const LONG_RANGE_DAYS = 90;
 
 interface RangeSummaryProps {
   points: readonly SeriesPoint[];
@@ -20,6 +28,8 @@ export function RangeSummary({ points, formatValue }: RangeSummaryProps): ReactE
   if (!firstPoint || !lastPoint) {
     return null;
   }
+  const isLongRange = countDaysBetween(firstPoint.date, lastPoint.date) > LONG_RANGE_DAYS;
+  const formatStartDate = isLongRange ? formatShortMonthAndYear : formatDayAndMonth;
   const extremes = findExtremes(points);
   return (
     <FigureColumns>
@@ -36,7 +46,7 @@ export function RangeSummary({ points, formatValue }: RangeSummaryProps): ReactE
       <View accessible>
         <FigureColumn
           label={translate('markets.range.change')}
-          date={translate('markets.change.since', { date: formatDate(firstPoint.date) })}
+          date={translate('markets.change.since', { date: formatStartDate(firstPoint.date) })}
         >
           <Change
             variant="bodyStrong"

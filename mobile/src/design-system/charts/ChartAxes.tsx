@@ -80,6 +80,8 @@ export interface AxisLabel {
   label: string;
   /** Centres the label in this width. */
   width?: number;
+  /** The x of a tick mark under the baseline. */
+  markX?: number;
 }
 
 interface ChartAxesProps {
@@ -98,6 +100,12 @@ export function ChartAxes({ frame, bottomLabels }: ChartAxesProps): ReactElement
       {frame.valueTicks.map(({ y, label }, index) => (
         <TickLabel key={index} label={label} position={{ right: 0, top: y - frame.plotTop }} />
       ))}
+      {bottomLabels.map(
+        ({ markX }, index) =>
+          markX !== undefined && (
+            <View key={index} style={[styles.mark, { left: markX, top: frame.baselineY }]} />
+          ),
+      )}
       {bottomLabels.map(({ label, left, width }, index) => (
         <TickLabel key={index} label={label} position={{ left, width, bottom: 0 }} />
       ))}
@@ -127,6 +135,12 @@ function TickLabel({ label, position }: TickLabelProps): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   gridLine: { position: 'absolute', height: 1, backgroundColor: colors.border },
+  mark: {
+    position: 'absolute',
+    width: 1,
+    height: SPACING.xs + 1,
+    backgroundColor: colors.textSecondary,
+  },
   label: {
     position: 'absolute',
     fontSize: LABEL_FONT_SIZE,

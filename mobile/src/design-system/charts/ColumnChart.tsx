@@ -53,11 +53,13 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
     <View onLayout={onLayout}>
       <ColumnSelection {...props} slotWidth={slotWidth}>
         <ChartAxes frame={frame} bottomLabels={listColumnLabels(props.columns, frame, slotWidth)} />
-        <Svg width={frame.plotWidth} height={CHART_HEIGHT}>
-          {buildColumnPaths(values, slotWidth, frame.scaleY).map((path, seriesIndex) => (
-            <Path key={seriesIndex} d={path} fill={colors[getSeriesAccent(seriesIndex)]} />
-          ))}
-        </Svg>
+        <View>
+          <Svg width={frame.plotWidth} height={CHART_HEIGHT}>
+            {buildColumnPaths(values, slotWidth, frame.scaleY).map((path, seriesIndex) => (
+              <Path key={seriesIndex} d={path} fill={colors[getSeriesAccent(seriesIndex)]} />
+            ))}
+          </Svg>
+        </View>
       </ColumnSelection>
     </View>
   );

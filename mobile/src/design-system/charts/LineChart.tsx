@@ -89,13 +89,15 @@ export const LineChart = memo(function LineChart({
     <View onLayout={onLayout} style={{ height }}>
       <View aria-hidden style={{ height }}>
         <ChartAxes frame={frame} bottomLabels={listDateLabels(points, frame, scaleX)} />
-        <LineShape
-          paths={paths}
-          color={colors[accent]}
-          width={frame.plotWidth}
-          height={height}
-          strokeWidth={STROKE_WIDTH}
-        />
+        <View>
+          <LineShape
+            paths={paths}
+            color={colors[accent]}
+            width={frame.plotWidth}
+            height={height}
+            strokeWidth={STROKE_WIDTH}
+          />
+        </View>
       </View>
       <LineCursor
         key={summary}
@@ -122,6 +124,6 @@ function listDateLabels(
   const measureLabelDays = (label: string): number =>
     (frame.measureLabel(label) + SPACING.md) * daysPerPixel;
   return computeTimeTicks(startDate, endDate, measureLabelDays)
-    .map(({ date, label }) => ({ label, left: scaleX(date) - STROKE_WIDTH }))
+    .map(({ date, label }) => ({ label, left: scaleX(date) - STROKE_WIDTH, markX: scaleX(date) }))
     .filter(({ label, left }) => left + frame.measureLabel(label) <= frame.width);
 }

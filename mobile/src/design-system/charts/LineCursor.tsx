@@ -100,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   rule: { position: 'absolute', width: 1, backgroundColor: colors.textSecondary },
   tooltip: {
     position: 'absolute',
-    top: -SPACING.lg,
+    top: -SPACING.sm,
     alignItems: 'center',
     paddingVertical: SPACING.xs,
     borderRadius: SPACING.sm,

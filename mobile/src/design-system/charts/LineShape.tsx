@@ -5,6 +5,25 @@ import type { LinePaths } from './line-geometry';
 
 const AREA_OPACITY = 0.28;
 
+interface LineStrokeProps {
+  path: string;
+  color: string;
+  strokeWidth: number;
+}
+
+export function LineStroke({ path, color, strokeWidth }: LineStrokeProps): ReactElement {
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
 interface LineShapeProps {
   paths: LinePaths;
   color: string;
@@ -31,14 +50,7 @@ export function LineShape({
         </LinearGradient>
       </Defs>
       <Path d={paths.area} fill={`url(#${gradientId})`} />
-      <Path
-        d={paths.line}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <LineStroke path={paths.line} color={color} strokeWidth={strokeWidth} />
     </Svg>
   );
 }

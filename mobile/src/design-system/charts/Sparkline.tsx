@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { useTheme } from '../theme';
 import type { ColorName } from '../tokens';
@@ -10,7 +11,7 @@ import {
   type LineVariant,
   type SeriesPoint,
 } from './line-geometry';
-import { LineShape } from './LineShape';
+import { LineStroke } from './LineShape';
 import { createLinearScale } from './scales';
 
 const STROKE_WIDTH = 1.5;
@@ -29,7 +30,7 @@ export const Sparkline = memo(function Sparkline({
   variant = 'linear',
   color = 'primary',
   width = 64,
-  height = 28,
+  height = 24,
 }: SparklineProps): ReactElement | null {
   const { colors } = useTheme();
   if (points.length < 2) {
@@ -38,18 +39,14 @@ export const Sparkline = memo(function Sparkline({
   const { low, high } = findExtremes(points);
   const paths = buildLinePaths(points, variant, {
     x: createTimeScale(points, [STROKE_WIDTH, width - STROKE_WIDTH]),
-    y: createLinearScale([low.value, high.value], [height - 3 * STROKE_WIDTH, STROKE_WIDTH]),
+    y: createLinearScale([low.value, high.value], [height - STROKE_WIDTH, STROKE_WIDTH]),
     baselineY: height,
   });
   return (
     <View aria-hidden>
-      <LineShape
-        paths={paths}
-        color={colors[color]}
-        width={width}
-        height={height}
-        strokeWidth={STROKE_WIDTH}
-      />
+      <Svg width={width} height={height}>
+        <LineStroke path={paths.line} color={colors[color]} strokeWidth={STROKE_WIDTH} />
+      </Svg>
     </View>
   );
 });

@@ -1,28 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type {
-  Conversion,
-  ConversionDirection,
-  ConversionInputs,
+import { formatFieldNumber } from '../../calculators/engine/field-values';
+import {
+  AMOUNT_FIELDS,
+  type Conversion,
+  type ConversionDirection,
+  type ConversionInputs,
 } from '../../calculators/exchange/conversion';
 import { getCurrencyText } from '../../calculators/exchange/currencies';
+import type { FieldFocus } from '../../components/fields/use-field-focus';
+import { AmountInput } from '../../components/markets/AmountInput';
 import {
   estimateLongestWordWidth,
-  IconButton,
-  MIN_TOUCH_TARGET,
   SPACING,
-  TextField,
+  Text,
   TYPOGRAPHY,
-  useScaledContentWidth,
+  useContentWidth,
+  useIsNarrowLayout,
 } from '../../design-system';
 import { formatNumber } from '../../formatting/numbers';
 import { translate, translateToolText } from '../../i18n';
 
+const SEPARATOR_WIDTH = SPACING.xxl;
 /** The padding, border and currency sign of a field. */
 const FIELD_CHROME_WIDTH = 56;
-/** Amounts up to this one keep the layout stable while they are typed. */
-const TYPICAL_AMOUNT = '9,999.00';
+/** A `TextField` shrinks a long amount to this size. */
+const SMALLEST_FONT_SIZE = TYPOGRAPHY.reading.fontSize;
+const SEPARATOR_OFFSET = 38;
 
 interface ConverterProps {
   inputs: ConversionInputs;
@@ -30,6 +35,7 @@ interface ConverterProps {
   /** The message for the field that holds `inputs.amount`. */
   error: string | undefined;
   isDisabled: boolean;
+  focus: FieldFocus;
   onChange: (changes: Partial<ConversionInputs>) => void;
 }
 
@@ -39,13 +45,16 @@ export function Converter({
   conversion,
   error,
   isDisabled,
+  focus,
   onChange,
 }: ConverterProps): ReactElement {
   const { currency, direction, amount } = inputs;
-  const convertedText = conversion ? formatNumber(conversion.convertedAmount, 2) : '';
-  const fieldWidth = (useScaledContentWidth() - MIN_TOUCH_TARGET - 2 * SPACING.xs) / 2;
-  const textWidth = estimateLongestWordWidth(`${TYPICAL_AMOUNT} ${amount} ${convertedText}`);
-  const isStacked = textWidth * TYPOGRAPHY.input.fontSize > fieldWidth - FIELD_CHROME_WIDTH;
+  const amountText = conversion && formatFieldNumber(AMOUNT_FIELDS[direction], conversion.amount);
+  const convertedText = conversion && formatNumber(conversion.convertedAmount, 2);
+  const halfWidth = (useContentWidth() - SEPARATOR_WIDTH) / 2;
+  const textWidth = estimateLongestWordWidth(`${amountText ?? amount} ${convertedText ?? ''}`);
+  const isStacked =
+    useIsNarrowLayout() || textWidth * SMALLEST_FONT_SIZE > halfWidth - FIELD_CHROME_WIDTH;
 
   function renderField(
     fieldDirection: ConversionDirection,
@@ -54,41 +63,34 @@ export function Converter({
   ): ReactElement {
     const isInput = fieldDirection === direction && !isDisabled;
     return (
-      <TextField
+      <AmountInput
+        fieldKey={fieldDirection}
+        focus={focus}
         label={label}
         prefix={prefix}
-        placeholder="0"
-        inputMode="decimal"
-        returnKeyType="done"
-        selectTextOnFocus
-        editable={!isDisabled}
-        aria-disabled={isDisabled}
-        value={isInput ? amount : convertedText}
+        rawText={isInput ? amount : undefined}
+        formattedText={isInput ? amountText : convertedText}
         error={isInput ? error : undefined}
-        onChangeText={(text) => onChange({ direction: fieldDirection, amount: text })}
+        isDisabled={isDisabled}
+        width={isStacked ? undefined : halfWidth}
+        onChange={(text) => onChange({ direction: fieldDirection, amount: text })}
         style={!isStacked && styles.sideBySideField}
       />
     );
   }
 
   return (
-    <View style={!isStacked && styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {renderField(
         'to-kwacha',
         getCurrencyText(currency, 'plural'),
         getCurrencyText(currency, 'sign'),
       )}
-      <IconButton
-        icon={isStacked ? 'swap-vertical' : 'swap-horizontal'}
-        iconSize={20}
-        color="primary"
-        label={translate('exchangeRates.converter.swap')}
-        disabled={isDisabled}
-        onPress={() =>
-          onChange({ direction: direction === 'to-kwacha' ? 'from-kwacha' : 'to-kwacha' })
-        }
-        style={isStacked ? styles.stackedSwap : styles.sideBySideSwap}
-      />
+      {!isStacked && (
+        <Text aria-hidden variant="header" color="textSecondary" style={styles.separator}>
+          =
+        </Text>
+      )}
       {renderField(
         'from-kwacha',
         translate('exchangeRates.kwacha'),
@@ -100,7 +102,7 @@ export function Converter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
+  stack: { gap: SPACING.md },
   sideBySideField: { flex: 1 },
-  sideBySideSwap: { marginTop: TYPOGRAPHY.label.lineHeight + SPACING.sm },
-  stackedSwap: { zIndex: 1, alignSelf: 'flex-end', marginBottom: -SPACING.xxl },
+  separator: { width: SEPARATOR_WIDTH, marginTop: SEPARATOR_OFFSET, textAlign: 'center' },
 });

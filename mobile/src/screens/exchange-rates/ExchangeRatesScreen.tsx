@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import {
@@ -10,10 +10,17 @@ import {
 } from '../../calculators/exchange/conversion';
 import type { Currency } from '../../calculators/exchange/currencies';
 import { EXCHANGE_RATES_ID } from '../../catalog/catalog';
+import { useFieldFocus } from '../../components/fields/use-field-focus';
 import { PinButton } from '../../components/PinButton';
+import { formatLabelledText } from '../../components/result/line-text';
 import { ResultActions } from '../../components/result/ResultActions';
-import { showToast, StackScreen, useTheme } from '../../design-system';
-import { useKeyboardScroll } from '../../hooks/use-keyboard-scroll';
+import {
+  showToast,
+  SPACING,
+  StackScreen,
+  useIsKeyboardVisible,
+  useTheme,
+} from '../../design-system';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { DEFAULT_HISTORY_RANGE, type HistoryRange } from '../../store/exchange-rate-cache';
@@ -21,6 +28,8 @@ import { selectCachedExchangeRates } from '../../store/exchange-rates-slice';
 import { refreshRatesAndHistory } from '../../store/exchange-rates-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
+import { KeyboardBar } from '../calculator/KeyboardBar';
+import { useSettledAnnouncement } from '../calculator/use-settled-announcement';
 import { Converter } from './Converter';
 import { CurrencyList } from './CurrencyList';
 import { RateCard } from './RateCard';
@@ -32,7 +41,8 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isLive = useLiveRates();
-  const { scrollRef, onLayout } = useKeyboardScroll();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { focus, scrollRef, formRef } = useFieldFocus();
   const pack = useAppSelector(selectActivePack);
   const cachedRates = useAppSelector(selectCachedExchangeRates);
   const [inputs, setInputs] = useState(() => toConversionInputs(route.params?.inputs ?? {}));
@@ -43,7 +53,9 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
   const rate = cachedRates[currency];
   const { conversion, error } = rate ? convertAmount(inputs, rate) : {};
   const result = conversion ? { inputs, view: presentConversion(conversion, pack) } : null;
+  const headline = result?.view.headline;
   const title = translate('exchangeRates.title');
+  useSettledAnnouncement(headline && formatLabelledText(headline));
 
   function changeInputs(changes: Partial<ConversionInputs>): void {
     setInputs((previousInputs) => ({ ...previousInputs, ...changes }));
@@ -75,27 +87,41 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
       progressBackgroundColor={colors.surfaceRaised}
     />
   );
+  const footer = (
+    <>
+      {isKeyboardVisible && (
+        <KeyboardBar headline={headline} message={error} focus={focus} nextKey={undefined} />
+      )}
+      <ResultActions
+        toolId={EXCHANGE_RATES_ID}
+        title={title}
+        result={result}
+        isHidden={isKeyboardVisible}
+      />
+    </>
+  );
   return (
     <StackScreen
       title={title}
       headerAction={<PinButton toolId={EXCHANGE_RATES_ID} />}
-      footer={<ResultActions toolId={EXCHANGE_RATES_ID} title={title} result={result} />}
+      footer={footer}
       scrollRef={scrollRef}
-      scrollViewProps={{ refreshControl }}
+      scrollViewProps={{ ...focus.scrollViewProps, refreshControl }}
     >
-      <RateCard
-        currency={currency}
-        range={range}
-        isLive={isLive}
-        onCurrencyChange={selectCurrency}
-        onRangeChange={setRange}
-      />
-      <View onLayout={onLayout}>
+      <View ref={formRef} style={styles.form}>
+        <RateCard
+          currency={currency}
+          range={range}
+          isLive={isLive}
+          onCurrencyChange={selectCurrency}
+          onRangeChange={setRange}
+        />
         <Converter
           inputs={inputs}
           conversion={conversion}
           error={error}
           isDisabled={!rate}
+          focus={focus}
           onChange={changeInputs}
         />
       </View>
@@ -106,3 +132,5 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: SPACING.md } });

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChangeSince } from '../../components/markets/Change';
+import { ChangeSince, describeChange } from '../../components/markets/Change';
 import {
   computeReviewChange,
   getFuelName,
@@ -23,21 +23,27 @@ interface FuelPriceCardProps {
   today: string;
 }
 
-/** Returns the review that set the current price, if it is not the latest one. */
-function findEarlierChange(reviews: readonly FuelReview[]): FuelReview | undefined {
-  const change = reviews.filter(({ price, previous }) => !previous?.price.equals(price)).pop();
-  return change === reviews.at(-1) ? undefined : change;
+/** Describes the review that set the current price, if it is not the latest one. */
+function describeEarlierChange(reviews: readonly FuelReview[]): string | undefined {
+  const review = reviews.filter(({ price, previous }) => !previous?.price.equals(price)).pop();
+  const change = review && review !== reviews.at(-1) && computeReviewChange(review);
+  return change
+    ? translate('markets.fuelScreen.lastChange', {
+        change: describeChange(change),
+        date: formatDate(review.date),
+      })
+    : undefined;
 }
 
-export function FuelPriceCard({
+export const FuelPriceCard = memo(function FuelPriceCard({
   fuelType,
   reviews,
   review,
   today,
-}: FuelPriceCardProps): ReactElement {
+}: FuelPriceCardProps) {
   const fuel = getFuelName(fuelType);
   const change = computeReviewChange(review);
-  const earlierChange = findEarlierChange(reviews);
+  const earlierChange = describeEarlierChange(reviews);
   const points = toFuelSeries(reviews, today);
   return (
     <Card style={styles.card}>
@@ -46,15 +52,12 @@ export function FuelPriceCard({
           {translate('markets.fuelScreen.perLitre', { fuel, date: formatDate(review.date) })}
         </Text>
         <HeadlineAmount>{formatMoney(review.price)}</HeadlineAmount>
-        {change && review.previous && (
+        {earlierChange === undefined && change && review.previous && (
           <ChangeSince change={change} date={formatDate(review.previous.date)} />
         )}
-        {earlierChange?.previous && (
+        {earlierChange !== undefined && (
           <Text variant="caption" color="textSecondary">
-            {translate('markets.fuelScreen.lastChange', {
-              date: formatDate(earlierChange.date),
-              price: formatMoney(earlierChange.previous.price),
-            })}
+            {earlierChange}
           </Text>
         )}
       </View>
@@ -74,6 +77,6 @@ export function FuelPriceCard({
       <RangeSummary points={points} formatValue={formatMoney} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { gap: SPACING.md }, headline: { gap: 2 } });

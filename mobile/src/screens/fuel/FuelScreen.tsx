@@ -1,21 +1,25 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { findCatalogEntries } from '../../catalog/catalog';
-import { GuideRow } from '../../components/GuideRow';
+import { useFieldFocus } from '../../components/fields/use-field-focus';
 import { getFuelName } from '../../components/markets/fuel-presentation';
-import { getProvenance } from '../../components/markets/provenance';
-import { Disclaimer } from '../../components/result/Disclaimer';
-import { ResultNote } from '../../components/result/ResultNote';
-import { SourceList } from '../../components/result/SourceList';
-import { ToolRow } from '../../components/ToolRow';
-import { ListCard, SectionHeader, SegmentedControl, StackScreen } from '../../design-system';
-import { useKeyboardScroll } from '../../hooks/use-keyboard-scroll';
+import { formatLabelledText } from '../../components/result/line-text';
+import {
+  SectionHeader,
+  SegmentedControl,
+  SPACING,
+  StackScreen,
+  useIsKeyboardVisible,
+} from '../../design-system';
 import { useRateReader } from '../../hooks/use-rate-reader';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FUEL_TYPES, type FuelType, listFuelReviews } from '../../rate-pack/fuel-history';
+import { KeyboardBar } from '../calculator/KeyboardBar';
+import { useSettledAnnouncement } from '../calculator/use-settled-announcement';
 import { FuelPriceCard } from './FuelPriceCard';
+import { FuelReferences } from './FuelReferences';
+import { calculateFullTank, DEFAULT_TANK_SIZE } from './full-tank';
 import { FullTankCard } from './FullTankCard';
 import { ReviewList } from './ReviewList';
 
@@ -23,47 +27,56 @@ const FUEL_OPTIONS = FUEL_TYPES.map((value) => ({ value, label: getFuelName(valu
 
 export function FuelScreen({ route }: RootScreenProps<'Fuel'>): ReactElement {
   const rates = useRateReader();
-  const { scrollRef, onLayout } = useKeyboardScroll();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { focus, scrollRef, formRef } = useFieldFocus();
+  const [sizeText, setSizeText] = useState(DEFAULT_TANK_SIZE);
   const [fuelType, setFuelType] = useState<FuelType>(
     FUEL_TYPES.find((candidate) => candidate === route.params?.fuelType) ?? 'petrol',
   );
-  const reviews = listFuelReviews(rates, fuelType);
+  const reviews = useMemo(() => listFuelReviews(rates, fuelType), [fuelType, rates]);
   const review = reviews.at(-1);
-  const { sources, notes } = getProvenance(rates, ['fuel-prices']);
-  const isRoadFuel = fuelType === 'petrol' || fuelType === 'diesel';
-  const tools = findCatalogEntries(
-    isRoadFuel ? ['fuel-prices', 'trip-fuel-cost'] : ['fuel-prices'],
-  );
+  const tank = review ? calculateFullTank(sizeText, review) : {};
+  useSettledAnnouncement(tank.headline && formatLabelledText(tank.headline));
+
   return (
-    <StackScreen title={translate('markets.fuelScreen.title')} scrollRef={scrollRef}>
-      <SegmentedControl
-        label={translate('markets.fuelScreen.productLabel')}
-        options={FUEL_OPTIONS}
-        value={fuelType}
-        onChange={setFuelType}
-      />
-      {notes.map((note) => (
-        <ResultNote key={note.text} {...note} />
-      ))}
-      {review && (
-        <>
+    <StackScreen
+      title={translate('markets.fuelScreen.title')}
+      scrollRef={scrollRef}
+      scrollViewProps={focus.scrollViewProps}
+      footer={
+        isKeyboardVisible && (
+          <KeyboardBar
+            headline={tank.headline}
+            message={tank.error}
+            focus={focus}
+            nextKey={undefined}
+          />
+        )
+      }
+    >
+      <View ref={formRef} style={styles.form}>
+        <SegmentedControl
+          label={translate('markets.fuelScreen.productLabel')}
+          options={FUEL_OPTIONS}
+          value={fuelType}
+          onChange={setFuelType}
+        />
+        {review && (
           <FuelPriceCard fuelType={fuelType} reviews={reviews} review={review} today={rates.date} />
-          <View onLayout={onLayout}>
-            <FullTankCard review={review} />
-          </View>
-          <SectionHeader title={translate('markets.fuelScreen.reviews.title')} />
-          <ReviewList reviews={reviews} />
-        </>
-      )}
-      <SectionHeader title={translate('markets.fuelScreen.related')} />
-      <ListCard>
-        {tools.map((entry) => (
-          <ToolRow key={entry.id} entry={entry} inputs={{ fuelType }} />
-        ))}
-        <GuideRow guideId="fuel-prices" />
-      </ListCard>
-      <SourceList sources={sources} />
-      <Disclaimer />
+        )}
+        <FullTankCard
+          tank={tank}
+          previousDate={review?.previous?.date}
+          sizeText={sizeText}
+          focus={focus}
+          onSizeChange={setSizeText}
+        />
+      </View>
+      <SectionHeader title={translate('markets.fuelScreen.reviews.title')} />
+      <ReviewList reviews={reviews} />
+      <FuelReferences fuelType={fuelType} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: SPACING.md } });

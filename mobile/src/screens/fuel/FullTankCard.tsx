@@ -1,74 +1,54 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getFieldAffixes, parseFieldValue } from '../../calculators/engine/field-values';
-import { defineNumberField } from '../../calculators/engine/fields';
-import { formatMessage } from '../../calculators/engine/message';
-import { ChangeSince, computeChange } from '../../components/markets/Change';
-import { Card, HeadlineAmount, SPACING, Text, TextField } from '../../design-system';
+import { formatFieldNumber, getFieldAffixes } from '../../calculators/engine/field-values';
+import type { FieldFocus } from '../../components/fields/use-field-focus';
+import { AmountInput } from '../../components/markets/AmountInput';
+import { ChangeSince } from '../../components/markets/Change';
+import { Card, HeadlineAmount, SPACING, Text } from '../../design-system';
 import { formatDate } from '../../formatting/dates';
-import { type Decimal, roundMoney } from '../../formatting/decimal';
-import { formatMoney } from '../../formatting/numbers';
-import { translate, translateToolText } from '../../i18n';
-import type { FuelReview } from '../../rate-pack/fuel-history';
+import { translate } from '../../i18n';
+import { type FullTank, TANK_SIZE_FIELD } from './full-tank';
 
-const DEFAULT_TANK_SIZE = '50';
-const TANK_SIZE_FIELD = defineNumberField('litres', {
-  unit: 'litres',
-  max: 100_000,
-  isPositive: true,
-});
-
-function parseTankSize(text: string): { litres?: Decimal; error?: string } {
-  if (text.trim() === '') {
-    return { error: translateToolText('errors.required') };
-  }
-  const parsed = parseFieldValue(TANK_SIZE_FIELD, text);
-  // A number field parses to a Decimal.
-  return 'error' in parsed
-    ? { error: formatMessage(parsed.error) }
-    : { litres: parsed.value as Decimal };
+interface FullTankCardProps {
+  tank: FullTank;
+  /** The date of the review that `tank.change` is measured from. */
+  previousDate: string | undefined;
+  sizeText: string;
+  focus: FieldFocus;
+  onSizeChange: (sizeText: string) => void;
 }
 
-function TankCost({ review, litres }: { review: FuelReview; litres: Decimal }): ReactElement {
-  const { price, previous } = review;
-  const cost = roundMoney(price.times(litres));
-  return (
-    <View style={styles.cost}>
-      <Text variant="label" color="textSecondary">
-        {translate('markets.fuelScreen.tank.cost', { price: formatMoney(price) })}
-      </Text>
-      <HeadlineAmount color="primary">{formatMoney(cost)}</HeadlineAmount>
-      {previous && (
-        <ChangeSince
-          change={computeChange(cost.minus(roundMoney(previous.price.times(litres))))}
-          date={formatDate(previous.date)}
-        />
-      )}
-    </View>
-  );
-}
-
-export function FullTankCard({ review }: { review: FuelReview }): ReactElement {
-  const [text, setText] = useState(DEFAULT_TANK_SIZE);
-  const { litres, error } = parseTankSize(text);
+export function FullTankCard({
+  tank: { litres, headline, change, error },
+  previousDate,
+  sizeText,
+  focus,
+  onSizeChange,
+}: FullTankCardProps): ReactElement {
   return (
     <Card tone="primary" style={styles.card}>
-      {litres ? (
-        <TankCost review={review} litres={litres} />
-      ) : (
-        <Text color="textSecondary">{translate('markets.fuelScreen.tank.prompt')}</Text>
-      )}
-      <TextField
+      <AmountInput
+        fieldKey={TANK_SIZE_FIELD.key}
+        focus={focus}
         label={translate('markets.fuelScreen.tank.size')}
         {...getFieldAffixes(TANK_SIZE_FIELD)}
-        inputMode="decimal"
-        returnKeyType="done"
-        selectTextOnFocus
-        value={text}
+        rawText={sizeText}
+        formattedText={litres && formatFieldNumber(TANK_SIZE_FIELD, litres)}
         error={error}
-        onChangeText={setText}
+        onChange={onSizeChange}
       />
+      {headline && (
+        <View accessible style={styles.cost}>
+          <Text variant="label" color="textSecondary">
+            {headline.label}
+          </Text>
+          <HeadlineAmount color="primary">{headline.value}</HeadlineAmount>
+          {change && previousDate !== undefined && (
+            <ChangeSince change={change} date={formatDate(previousDate)} />
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, useState } from 'react';
 
 import { computeReviewChange } from '../../components/markets/fuel-presentation';
 import { PriceRow } from '../../components/markets/PriceRow';
@@ -11,7 +11,11 @@ import type { FuelReview } from '../../rate-pack/fuel-history';
 const COLLAPSED_REVIEW_COUNT = 4;
 
 /** The chart's figures as a list, newest first. */
-export function ReviewList({ reviews }: { reviews: readonly FuelReview[] }): ReactElement {
+export const ReviewList = memo(function ReviewList({
+  reviews,
+}: {
+  reviews: readonly FuelReview[];
+}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleReviews = reviews.slice(isExpanded ? 0 : -COLLAPSED_REVIEW_COUNT).reverse();
   return (
@@ -37,4 +41,4 @@ export function ReviewList({ reviews }: { reviews: readonly FuelReview[] }): Rea
       )}
     </ListCard>
   );
-}
+});

@@ -102,6 +102,7 @@ export function BondsCard(): ReactElement {
       toolId={TOOL_ID}
       actionLabel={translate('markets.bonds.action')}
     >
+      <Caption>{translate('markets.bonds.help')}</Caption>
       <View style={styles.table}>
         <View aria-hidden style={styles.header}>
           <TableRow

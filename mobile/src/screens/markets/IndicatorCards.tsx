@@ -83,7 +83,9 @@ export function PolicyRateCard(): ReactElement {
     >
       <View>
         <LatestFigure points={rates.listIndicatorPoints('policy-rate')} />
-        <Text color="textSecondary">{translate('markets.policyRate.description')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {translate('markets.policyRate.description')}
+        </Text>
       </View>
     </MarketCard>
   );
