@@ -14,7 +14,7 @@ import { CategoryScreen } from '../screens/category/CategoryScreen';
 import { ExchangeRatesScreen } from '../screens/exchange-rates/ExchangeRatesScreen';
 import { FuelScreen } from '../screens/fuel/FuelScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { GuideScreen } from '../screens/learn/GuideScreen';
+import type * as GuideScreenModule from '../screens/learn/GuideScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { SavedResultScreen } from '../screens/saved/SavedResultScreen';
 import { MarketsScreen } from '../screens/markets/MarketsScreen';
@@ -25,6 +25,12 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The Markdown parser compiles its patterns on import, which would otherwise delay the launch. */
+function loadGuideScreen(): typeof GuideScreenModule.GuideScreen {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `getComponent` is synchronous.
+  return (require('../screens/learn/GuideScreen') as typeof GuideScreenModule).GuideScreen;
+}
 
 function TabNavigator(): ReactElement {
   return (
@@ -60,7 +66,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Authority" component={AuthorityScreen} />
       <Stack.Screen name="RateChanges" component={RateChangesScreen} />
-      <Stack.Screen name="Guide" component={GuideScreen} />
+      <Stack.Screen name="Guide" getComponent={loadGuideScreen} />
       <Stack.Screen name="TaxCalendar" component={TaxCalendarScreen} />
     </Stack.Navigator>
   );

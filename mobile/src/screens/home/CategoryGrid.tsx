@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.row,
   },
-  compactTile: { minHeight: 62, gap: SPACING.sm, paddingLeft: SPACING.sm, paddingRight: 2 },
+  compactTile: { minHeight: 62, gap: 6, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   title: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useRef } from 'react';
-import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
@@ -59,9 +59,9 @@ function PinnedTile({ entry, index, pins, titleHeight, onPress }: PinnedTileProp
       style={styles.tile}
     >
       <IconTile icon={entry.icon} accent={entry.accent} />
-      <Text variant="label" style={{ minHeight: titleHeight }}>
-        {title}
-      </Text>
+      <View style={[styles.title, { minHeight: titleHeight }]}>
+        <Text variant="label">{title}</Text>
+      </View>
     </TouchableCard>
   );
 }
@@ -132,11 +132,11 @@ export function PinnedGrid({ pins, scrollRef }: PinnedGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { justifyContent: 'flex-end' },
   tile: {
-    gap: SPACING.sm,
+    gap: 6,
     padding: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingBottom: 10,
     borderRadius: RADII.row,
   },
 });

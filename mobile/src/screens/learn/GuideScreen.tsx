@@ -6,17 +6,8 @@ import { getGuideAppearance } from '../../catalog/categories';
 import { Disclaimer } from '../../components/result/Disclaimer';
 import { ResultNote } from '../../components/result/ResultNote';
 import { SourceList } from '../../components/result/SourceList';
-import { ToolRow } from '../../components/ToolRow';
-import {
-  EmptyState,
-  IconTile,
-  ListCard,
-  Pill,
-  SectionHeader,
-  SPACING,
-  StackScreen,
-  Text,
-} from '../../design-system';
+import { ToolSection } from '../../components/ToolSection';
+import { EmptyState, IconTile, Pill, SPACING, StackScreen, Text } from '../../design-system';
 import { formatDate } from '../../formatting/dates';
 import type { GuideEntry } from '../../guides/guide';
 import { estimateReadingMinutes, findGuide } from '../../guides/guide-library';
@@ -85,16 +76,7 @@ export function GuideScreen({ route, navigation }: RootScreenProps<'Guide'>): Re
       {document.notes.map((note, index) => (
         <ResultNote key={index} {...note} />
       ))}
-      {tools.length > 0 && (
-        <>
-          <SectionHeader title={translate('learn.tools')} />
-          <ListCard>
-            {tools.map((entry) => (
-              <ToolRow key={entry.id} entry={entry} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <ToolSection title={translate('learn.tools')} entries={tools} />
       {document.sources.length > 0 && <SourceList sources={document.sources} />}
       <Disclaimer />
     </StackScreen>
