@@ -35,9 +35,10 @@ export class TouchScreen {
     await delay(holdMs);
     for (let stepIndex = 1; stepIndex <= stepCount; stepIndex += 1) {
       const progress = stepIndex / stepCount;
-      await this.dispatchTouch('touchMove', [
-        { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress },
-      ]);
+      await this.moveTo({
+        x: start.x + (end.x - start.x) * progress,
+        y: start.y + (end.y - start.y) * progress,
+      });
       await delay(FRAME_DURATION_MS);
     }
     if (!keepsContact) {
@@ -49,6 +50,10 @@ export class TouchScreen {
   async swipe(locator: Locator, offset: Partial<Point>, options?: DragOptions): Promise<void> {
     const start = await getCenter(locator);
     await this.drag(start, { x: start.x + (offset.x ?? 0), y: start.y + (offset.y ?? 0) }, options);
+  }
+
+  async moveTo(point: Point): Promise<void> {
+    await this.dispatchTouch('touchMove', [point]);
   }
 
   async release(): Promise<void> {
