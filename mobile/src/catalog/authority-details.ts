@@ -63,7 +63,7 @@ function listTableFigures(
     if (!revision?.sourceIds.some((sourceId) => sourceIds.has(sourceId))) {
       return [];
     }
-    const { asOf, verificationStatus } = revision;
+    const { asOf, verificationStatus = table.verificationStatus } = revision;
     return [{ id: table.id, title: table.title, asOf, verificationStatus }];
   });
 }

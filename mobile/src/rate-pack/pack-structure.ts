@@ -64,7 +64,8 @@ function findTableViolation(
     if (previousRevision !== undefined && revision.asOf <= previousRevision.asOf) {
       return 'revisions must be in strictly ascending order of asOf';
     }
-    if (revision.sourceIds.length === 0 && revision.verificationStatus !== 'unconfirmed') {
+    const status = revision.verificationStatus ?? table.verificationStatus;
+    if (revision.sourceIds.length === 0 && status !== 'unconfirmed') {
       return `revision ${revision.asOf} must have a source id unless it is unconfirmed`;
     }
     if (!revision.sourceIds.every((sourceId) => sourceIds.has(sourceId))) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AUTHORITIES, type Authority } from '../../catalog/authorities';
 import { type AuthorityFigure, getAuthorityDetails } from '../../catalog/authority-details';
 import { findCatalogEntries } from '../../catalog/catalog';
-import { ToolRow } from '../../components/ToolRow';
+import { ToolSection } from '../../components/ToolSection';
 import {
   Card,
   EmptyState,
@@ -16,14 +16,15 @@ import {
   StackScreen,
   Text,
   type Tone,
+  useIsNarrowLayout,
   WrappingRow,
 } from '../../design-system';
+import { formatPeriod } from '../../formatting/dates';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectToday } from '../../store/device-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
-import { formatPeriod } from './format-period';
 import { LinkRow } from './LinkRow';
 
 const STATUS_TONES: Record<NonNullable<AuthorityFigure['verificationStatus']>, Tone> = {
@@ -34,6 +35,7 @@ const STATUS_TONES: Record<NonNullable<AuthorityFigure['verificationStatus']>, T
 };
 
 export function AuthorityScreen({ route }: RootScreenProps<'Authority'>): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const authority = AUTHORITIES.find(({ id }) => id === route.params.authorityId);
   if (!authority) {
     return (
@@ -47,10 +49,14 @@ export function AuthorityScreen({ route }: RootScreenProps<'Authority'>): ReactE
     );
   }
   return (
-    <StackScreen title={translate(`about.authorities.${authority.id}.shortName`)}>
+    <StackScreen title={translate('about.sources.authorityTitle')}>
       <Card style={styles.summary}>
-        <IconTile icon={authority.icon} accent={authority.accent} size="large" />
-        <Text variant="header">{authority.name}</Text>
+        <View style={isNarrow ? styles.summary : styles.nameRow}>
+          <IconTile icon={authority.icon} accent={authority.accent} />
+          <Text role="heading" variant="header" style={styles.name}>
+            {authority.name}
+          </Text>
+        </View>
         <Text color="textSecondary">
           {translate(`about.authorities.${authority.id}.publishes`)}
         </Text>
@@ -74,16 +80,7 @@ function AuthoritySections({ authority }: { authority: Authority }): ReactElemen
             <LinkRow key={id} title={title} url={url} />
           ))}
       </ListCard>
-      {toolIds.length > 0 && (
-        <>
-          <SectionHeader title={translate('about.sources.tools')} />
-          <ListCard>
-            {findCatalogEntries(toolIds).map((entry) => (
-              <ToolRow key={entry.id} entry={entry} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <ToolSection title={translate('about.sources.tools')} entries={findCatalogEntries(toolIds)} />
       {figures.length > 0 && (
         <>
           <SectionHeader title={translate('about.sources.figures')} />
@@ -116,6 +113,8 @@ function FigureRow({ figure }: { figure: AuthorityFigure }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm },
+  summary: { gap: SPACING.md },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flexShrink: 1 },
   figure: { paddingVertical: SPACING.md },
 });

@@ -1,11 +1,12 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ChangeRow } from '../../components/ChangeRow';
-import { EmptyState, ListCard, SectionHeader, StackScreen, Text } from '../../design-system';
+import { ChangeCard } from '../../components/ChangeCard';
+import { EmptyState, StackScreen, Text } from '../../design-system';
+import { formatPeriod } from '../../formatting/dates';
 import { translate } from '../../i18n';
+import type { TableChange } from '../../rate-pack/pack-diff';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackDownload } from '../../store/rate-pack-slice';
-import { formatPeriod } from './format-period';
 
 export function RateChangesScreen(): ReactElement {
   const download = useAppSelector(selectPackDownload);
@@ -13,7 +14,7 @@ export function RateChangesScreen(): ReactElement {
     return (
       <StackScreen title={translate('about.changes.title')}>
         <EmptyState
-          icon="git-compare"
+          icon="swap-vertical"
           title={translate('about.changes.emptyTitle')}
           message={translate('about.changes.emptyMessage')}
         />
@@ -26,19 +27,16 @@ export function RateChangesScreen(): ReactElement {
       <Text color="textSecondary">
         {translate('about.changes.versions', { previousVersion, version: pack.version })}
       </Text>
-      {changes.map(({ title, asOf, figures }, tableIndex) => (
-        <Fragment key={tableIndex}>
-          <SectionHeader title={title} />
-          <ListCard>
-            {figures.map((figure, figureIndex) => (
-              <ChangeRow key={figureIndex} change={figure} />
-            ))}
-          </ListCard>
-          <Text variant="caption" color="textSecondary">
-            {translate('about.changes.from', { date: formatPeriod(asOf) })}
-          </Text>
-        </Fragment>
+      {changes.map((change, index) => (
+        <ChangeCard key={index} title={getCardTitle(change)} changes={change.figures} />
       ))}
     </StackScreen>
   );
+}
+
+function getCardTitle({ title, asOf, figures }: TableChange): string {
+  const date = formatPeriod(asOf);
+  return figures.every(({ label }) => label === title)
+    ? translate('about.changes.from', { date })
+    : translate('about.changes.titleFrom', { title, date });
 }

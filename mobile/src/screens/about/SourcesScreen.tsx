@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { type Authority, NETWORK_PROVIDERS, OFFICIAL_AUTHORITIES } from '../../catalog/authorities';
 import { getAuthorityDetails, listOtherSources } from '../../catalog/authority-details';
 import { ListCard, ListRow, SectionHeader, StackScreen, Text } from '../../design-system';
+import { formatPeriod } from '../../formatting/dates';
 import { translate } from '../../i18n';
 import { selectToday } from '../../store/device-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
-import { formatPeriod } from './format-period';
 import { LinkRow } from './LinkRow';
 
 export function SourcesScreen(): ReactElement {

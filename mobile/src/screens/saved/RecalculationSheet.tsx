@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { ResultView } from '../../calculators/engine/result-view';
-import { ChangeRow } from '../../components/ChangeRow';
+import { ChangeCard } from '../../components/ChangeCard';
 import { ResultCard } from '../../components/result/ResultCard';
 import { ResultNote } from '../../components/result/ResultNote';
-import { BottomSheet, Button, ListCard, Notice, Text } from '../../design-system';
+import { BottomSheet, Button, Notice, Text } from '../../design-system';
 import { translate } from '../../i18n';
 import type { Recalculation } from './recalculation';
-import { diffResults, type LineChange } from './result-diff';
+import { diffResults } from './result-diff';
 
 interface RecalculationSheetProps {
   isVisible: boolean;
@@ -55,6 +55,7 @@ function Comparison({
   currentView: ResultView;
 }): ReactElement {
   const changes = diffResults(savedView, currentView);
+  const sectionTitles = [...new Set(changes.map(({ sectionTitle }) => sectionTitle))];
   const { value } = savedView.headline;
   const caption =
     value === currentView.headline.value
@@ -73,24 +74,17 @@ function Comparison({
           message={translate('saved.recalculation.unchanged')}
         />
       ) : (
-        <ListCard>
-          {changes.map((change, index) => (
-            <ChangeRow key={index} change={change} detail={describeContext(change)} />
-          ))}
-        </ListCard>
+        sectionTitles.map((title) => (
+          <ChangeCard
+            key={title ?? ''}
+            title={title}
+            changes={changes.filter(({ sectionTitle }) => sectionTitle === title)}
+          />
+        ))
       )}
       {addedNotes.map((note) => (
         <ResultNote key={note.text} {...note} />
       ))}
     </>
   );
-}
-
-function describeContext({
-  sectionTitle,
-  previousWorking: working,
-}: LineChange): string | undefined {
-  return working === undefined
-    ? sectionTitle
-    : translate('saved.recalculation.previousWorking', { working });
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findCatalogEntry } from '../../catalog/catalog';
-import { ListRow, SPACING } from '../../design-system';
+import { Amount, ListRow, SPACING } from '../../design-system';
 import { formatDayAndMonth } from '../../formatting/dates';
 import { translate } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
@@ -12,6 +12,10 @@ import type { SavedResultSummary } from '../../store/saved-result';
 import { OlderRatesPill } from './OlderRatesPill';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useDeleteSavedResult } from './use-delete-saved-result';
+
+const NO_BREAK_SPACE = '\u00A0';
+/** With more characters than this, the amount would squeeze the title into a narrow column. */
+const MAXIMUM_SIDE_BY_SIDE_LENGTH = 40;
 
 export const SavedResultRow = memo(function SavedResultRow({
   summary,
@@ -24,8 +28,13 @@ export const SavedResultRow = memo(function SavedResultRow({
   const hasOlderRates = useAppSelector(selectActivePack).version !== summary.ratePackVersion;
   const entry = findCatalogEntry(toolId);
   const title = label ?? entry?.shortTitle ?? translate('saved.snapshot.title');
-  const topic = label !== null && entry ? entry.shortTitle : outputs.headline.label;
-  const date = formatDayAndMonth(savedOn);
+  const date = formatDayAndMonth(savedOn).replace(' ', NO_BREAK_SPACE);
+  const subtitle =
+    label !== null && entry
+      ? `${entry.shortTitle} · ${date}`
+      : translate('saved.savedOn', { date });
+  const { value } = outputs.headline;
+  const isValueBelow = title.length + value.length > MAXIMUM_SIDE_BY_SIDE_LENGTH;
   const ratesNote = hasOlderRates && translate('saved.olderRates');
   return (
     <SwipeToDelete itemId={id} onDelete={() => deleteResult(id)}>
@@ -33,17 +42,16 @@ export const SavedResultRow = memo(function SavedResultRow({
         icon={entry?.icon ?? 'calculator'}
         accent={entry?.accent}
         title={title}
-        subtitle={`${topic} · ${date}`}
-        value={outputs.headline.value}
+        subtitle={subtitle}
+        value={isValueBelow ? undefined : value}
         trailing={null}
-        aria-label={[title, topic, date, outputs.headline.value, ratesNote]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={[title, subtitle, value, ratesNote].filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: translate('saved.delete') }]}
         onAccessibilityAction={() => void deleteResult(id)}
         onPress={() => navigation.navigate('SavedResult', { savedResultId: id })}
         style={styles.row}
       >
+        {isValueBelow && <Amount>{value}</Amount>}
         {hasOlderRates && <OlderRatesPill />}
       </ListRow>
     </SwipeToDelete>

@@ -68,7 +68,10 @@ export function Snapshot({ savedResult }: { savedResult: SavedResult }): ReactEl
         </Text>
         {label !== null && entry && <Text color="textSecondary">{entry.title}</Text>}
         <Text variant="caption" color="textSecondary">
-          {translate('saved.snapshot.dates', { date: formatDate(savedOn), packDate: ratePackDate })}
+          {translate('saved.snapshot.dates', {
+            date: formatDate(savedOn),
+            packDate: formatDate(ratePackDate),
+          })}
         </Text>
       </View>
       {hasOlderRates && <OlderRatesPill />}

@@ -1,10 +1,9 @@
 import type { LineView, ResultView } from '../../calculators/engine/result-view';
-import type { FigureChange } from '../../rate-pack/pack-diff';
+import type { DisplayedChange } from '../../components/ChangeCard';
+import { translate } from '../../i18n';
 
-export interface LineChange extends FigureChange {
+interface LineChange extends DisplayedChange {
   sectionTitle?: string;
-  /** The line's arithmetic in the snapshot, if it differs from the current one. */
-  previousWorking?: string;
 }
 
 type Line = LineView & { sectionTitle?: string };
@@ -51,7 +50,9 @@ function listLines({ inputs, sections, chart, highlights, headline }: ResultView
     label,
     value: amount?.text ?? caption ?? '',
   }));
-  return [...inputs, ...sectionLines, ...barLines, ...highlights, headline];
+  const inputsTitle = translate('calculator.inputsTitle');
+  const inputLines = inputs.map((line) => ({ ...line, sectionTitle: inputsTitle }));
+  return [...inputLines, ...sectionLines, ...barLines, ...highlights, headline];
 }
 
 function createChange(saved: Line | undefined, current: Line): LineChange {
