@@ -12,6 +12,7 @@ import type { Currency } from '../../calculators/exchange/currencies';
 import { EXCHANGE_RATES_ID } from '../../catalog/catalog';
 import { useFieldFocus } from '../../components/fields/use-field-focus';
 import { PinButton } from '../../components/PinButton';
+import { KeyboardBar } from '../../components/result/KeyboardBar';
 import { formatLabelledText } from '../../components/result/line-text';
 import { ResultActions } from '../../components/result/ResultActions';
 import {
@@ -21,6 +22,7 @@ import {
   useIsKeyboardVisible,
   useTheme,
 } from '../../design-system';
+import { useSettledAnnouncement } from '../../hooks/use-settled-announcement';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { DEFAULT_HISTORY_RANGE, type HistoryRange } from '../../store/exchange-rate-cache';
@@ -28,8 +30,6 @@ import { selectCachedExchangeRates } from '../../store/exchange-rates-slice';
 import { refreshRatesAndHistory } from '../../store/exchange-rates-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
-import { KeyboardBar } from '../calculator/KeyboardBar';
-import { useSettledAnnouncement } from '../calculator/use-settled-announcement';
 import { Converter } from './Converter';
 import { CurrencyList } from './CurrencyList';
 import { RateCard } from './RateCard';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFieldFocus } from '../../components/fields/use-field-focus';
 import { getFuelName } from '../../components/markets/fuel-presentation';
+import { KeyboardBar } from '../../components/result/KeyboardBar';
 import { formatLabelledText } from '../../components/result/line-text';
 import {
   SectionHeader,
@@ -12,11 +13,10 @@ import {
   useIsKeyboardVisible,
 } from '../../design-system';
 import { useRateReader } from '../../hooks/use-rate-reader';
+import { useSettledAnnouncement } from '../../hooks/use-settled-announcement';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FUEL_TYPES, type FuelType, listFuelReviews } from '../../rate-pack/fuel-history';
-import { KeyboardBar } from '../calculator/KeyboardBar';
-import { useSettledAnnouncement } from '../calculator/use-settled-announcement';
 import { FuelPriceCard } from './FuelPriceCard';
 import { FuelReferences } from './FuelReferences';
 import { calculateFullTank, DEFAULT_TANK_SIZE } from './full-tank';
