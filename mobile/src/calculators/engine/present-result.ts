@@ -11,6 +11,7 @@ import type {
   LabelledText,
   LineView,
   PlottedValue,
+  ResultSummary,
   ResultView,
   ShareView,
 } from './result-view';
@@ -127,17 +128,25 @@ function presentChart(chart: Chart): ChartView {
   }
 }
 
-/** Formats a result for the screen, Share and Save. Its schedule and next tool are left out. */
-export function presentResult(evaluation: SuccessfulEvaluation): ResultView {
+/** Formats only what the result card shows. */
+export function presentSummary(evaluation: SuccessfulEvaluation): ResultSummary {
   const { result } = evaluation;
   return {
-    inputs: presentInputs(evaluation),
     headline: presentHeadline(evaluation),
     highlights: (result.highlights ?? []).map(({ label, value }) => ({
       label: formatMessage(label),
       value: formatQuantity(value),
     })),
     shares: presentShares(result.shares),
+  };
+}
+
+/** Formats a result for the screen, Share and Save. Its schedule and next tool are left out. */
+export function presentResult(evaluation: SuccessfulEvaluation): ResultView {
+  const { result } = evaluation;
+  return {
+    inputs: presentInputs(evaluation),
+    ...presentSummary(evaluation),
     sections: result.sections.map(({ title, lines, total }) => ({
       title: formatOptionalMessage(title),
       lines: lines.map(presentLine),

@@ -83,3 +83,6 @@ export interface ResultView {
   /** Empty if the result uses no official rate. */
   sources: SourceView[];
 }
+
+/** The part of a result that its card shows. */
+export type ResultSummary = Pick<ResultView, 'headline' | 'highlights' | 'shares'>;

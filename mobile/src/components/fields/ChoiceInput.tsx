@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { EnumField } from '../../calculators/engine/fields';
 import { getOptionLabel } from '../../calculators/engine/tool-text';
@@ -40,6 +40,7 @@ export const ChoiceInput = memo(function ChoiceInput({
   field,
   control,
   value,
+  width,
   ...fieldProps
 }: FormFieldProps<EnumField> & { value: string | undefined }) {
   const { onChange } = useController({ name: field.key, control }).field;
@@ -53,13 +54,13 @@ export const ChoiceInput = memo(function ChoiceInput({
 
   if (canUseSegments(options, availableWidth)) {
     return (
-      <Field {...fieldProps}>
+      <Field {...fieldProps} style={{ width }}>
         <SegmentedControl label={fieldProps.label} {...choiceProps} />
       </Field>
     );
   }
   return (
-    <>
+    <View style={{ width }}>
       <SelectField
         {...fieldProps}
         valueLabel={options.find((option) => option.value === value)?.label}
@@ -75,6 +76,6 @@ export const ChoiceInput = memo(function ChoiceInput({
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
-    </>
+    </View>
   );
 });

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { formatFieldDate } from '../../calculators/engine/field-values';
 import type { DateField } from '../../calculators/engine/fields';
@@ -18,6 +18,7 @@ export const DateInput = memo(function DateInput({
   label,
   help,
   error,
+  width,
   value,
 }: FormFieldProps<DateField> & { value: string | undefined }) {
   const { DatePicker } = useServices();
@@ -25,7 +26,7 @@ export const DateInput = memo(function DateInput({
   const controller = useController({ name: field.key, control }).field;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   return (
-    <>
+    <View style={{ width }}>
       <SelectField
         label={label}
         help={help}
@@ -61,7 +62,7 @@ export const DateInput = memo(function DateInput({
           onCancel={() => setIsPickerVisible(false)}
         />
       )}
-    </>
+    </View>
   );
 });
 

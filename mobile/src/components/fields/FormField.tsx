@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 
 import { formatFieldNumber } from '../../calculators/engine/field-values';
+import type { Field } from '../../calculators/engine/fields';
 import { formatMessage } from '../../calculators/engine/message';
 import type { FieldState } from '../../calculators/engine/resolve-inputs';
 import { findFieldHelp, getFieldLabel } from '../../calculators/engine/tool-text';
 import { translate } from '../../i18n';
 import { ChoiceInput } from './ChoiceInput';
 import { DateInput } from './DateInput';
-import type { FormValues } from './form-values';
+import type { FormFieldProps } from './form-values';
 import { NumberInput } from './NumberInput';
 import { SwitchInput } from './SwitchInput';
 import type { FieldFocus } from './use-field-focus';
 
-interface FormFieldOwnProps {
-  toolId: string;
-  control: Control<FormValues>;
+interface FormFieldOwnProps extends Omit<FormFieldProps<Field>, 'field' | 'label' | 'help'> {
   focus: FieldFocus;
   state: FieldState;
-  error: string | undefined;
   /** True if the field's value, or its lack of one, prevents a result. */
   isBlocking: boolean;
 }

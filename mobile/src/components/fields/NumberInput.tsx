@@ -27,6 +27,7 @@ export const NumberInput = memo(function NumberInput({
   label,
   help,
   error,
+  width,
 }: NumberInputProps) {
   const { key } = field;
   const { value, onChange, onBlur } = useController({ name: key, control }).field;
@@ -47,12 +48,13 @@ export const NumberInput = memo(function NumberInput({
   const isBlank = currentDraft.text === '';
 
   return (
-    <View ref={containerRef} onLayout={focus.revealFocusedField}>
+    <View ref={containerRef} onLayout={focus.revealFocusedField} style={{ width }}>
       <TextField
         ref={inputRef}
         label={label}
         help={help}
         error={error}
+        width={width}
         {...getFieldAffixes(field)}
         value={currentDraft.text}
         placeholder={isBlank ? (valueText ?? placeholder) : undefined}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 
 import type { BoolField } from '../../calculators/engine/fields';
 import { Notice, SwitchRow } from '../../design-system';
@@ -11,13 +12,14 @@ export const SwitchInput = memo(function SwitchInput({
   label,
   help,
   error,
+  width,
   value,
 }: FormFieldProps<BoolField> & { value: boolean }) {
   const { onChange } = useController({ name: field.key, control }).field;
   return (
-    <>
+    <View style={{ width }}>
       <SwitchRow label={label} help={help} value={value} onChange={onChange} />
       {error !== undefined && <Notice tone="error" message={error} />}
-    </>
+    </View>
   );
 });

@@ -13,6 +13,8 @@ export interface FormFieldProps<Definition extends Field> {
   label: string;
   help: string | undefined;
   error: string | undefined;
+  /** Half the form's width for a field that shares its row; otherwise all of it. */
+  width: number;
 }
 
 export function createFormValues(fields: readonly Field[], inputs: RawInputs = {}): FormValues {

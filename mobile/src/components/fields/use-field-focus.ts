@@ -22,6 +22,8 @@ export interface FieldFocus {
   focusField(key: string): void;
   blurFocusedField(): void;
   revealFocusedField(): void;
+  /** Scrolls down, if needed, so that `height` under the form shows once the keyboard has closed. */
+  revealUnderForm(height: number, isAnimated: boolean): void;
   getFocusedKey(): string | undefined;
   subscribe(listener: () => void): () => void;
 }
@@ -38,7 +40,7 @@ function createFocusBinding(): FocusBinding {
   const formRef = createRef<View>();
   const fields = new Map<string | undefined, FieldRefs>();
   const listeners = new Set<() => void>();
-  const viewport = { offset: 0, height: 0 };
+  const viewport = { offset: 0, height: 0, fullHeight: 0 };
   let focusedKey: string | undefined;
 
   function setFocusedKey(key: string | undefined): void {
@@ -69,6 +71,7 @@ function createFocusBinding(): FocusBinding {
       },
       onLayout({ nativeEvent }) {
         viewport.height = nativeEvent.layout.height;
+        viewport.fullHeight = Math.max(viewport.fullHeight, viewport.height);
         revealFocusedField();
       },
     },
@@ -88,6 +91,12 @@ function createFocusBinding(): FocusBinding {
     focusField: (key) => fields.get(key)?.inputRef.current?.focus(),
     blurFocusedField: () => fields.get(focusedKey)?.inputRef.current?.blur(),
     revealFocusedField,
+    revealUnderForm(height, isAnimated) {
+      formRef.current?.measure((_left, _top, _width, formHeight) => {
+        const y = Math.min(formHeight + height - viewport.fullHeight, formHeight);
+        if (y > viewport.offset) scrollRef.current?.scrollTo({ y, animated: isAnimated });
+      });
+    },
     getFocusedKey: () => focusedKey,
     subscribe(listener) {
       listeners.add(listener);

@@ -58,7 +58,7 @@ const ActionBar = memo(function ActionBar({
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setResultToSave(resultRef.current);
+    setResultToSave(resultRef.current && { ...resultRef.current });
     setIsSheetVisible(true);
   }
 

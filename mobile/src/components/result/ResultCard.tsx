@@ -1,15 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
-import type { LabelledText, ResultView } from '../../calculators/engine/result-view';
+import type { LabelledText, ResultSummary } from '../../calculators/engine/result-view';
 import { Amount, Card, createStylesHook, HeadlineAmount, SPACING } from '../../design-system';
+import { getColumnStyle } from './card-columns';
 import { MemoizedText } from './MemoizedText';
 import { SplitBar } from './SplitBar';
 
-const Highlight = memo(function Highlight({ label, value }: LabelledText) {
-  const styles = useStyles();
+const Highlight = memo(function Highlight({
+  label,
+  value,
+  style,
+}: LabelledText & { style: ViewStyle }) {
   return (
-    <View style={styles.highlight}>
+    <View style={style}>
       <MemoizedText variant="caption" color="textSecondary">
         {label}
       </MemoizedText>
@@ -18,7 +22,7 @@ const Highlight = memo(function Highlight({ label, value }: LabelledText) {
   );
 });
 
-export function ResultCard({ view }: { view: ResultView }): ReactElement {
+export function ResultCard({ view }: { view: ResultSummary }): ReactElement {
   const styles = useStyles();
   const { headline, shares, highlights } = view;
   return (
@@ -36,7 +40,13 @@ export function ResultCard({ view }: { view: ResultView }): ReactElement {
       {highlights.length > 0 && (
         <View style={styles.highlights}>
           {highlights.map((highlight, index) => (
-            <Highlight key={index} {...highlight} />
+            <Highlight
+              key={index}
+              {...highlight}
+              style={
+                highlights.length === 1 ? styles.soleHighlight : getColumnStyle(highlights.length)
+              }
+            />
           ))}
         </View>
       )}
@@ -48,12 +58,18 @@ const useStyles = createStylesHook(({ colors }) => ({
   highlights: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.lg,
     rowGap: SPACING.sm,
     marginTop: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: `${colors.primary}29`,
   },
-  highlight: { flexGrow: 1, maxWidth: '100%' },
+  soleHighlight: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 }));

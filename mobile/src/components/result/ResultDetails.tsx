@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { NoteView, ResultView } from '../../calculators/engine/result-view';
+import type { ResultView } from '../../calculators/engine/result-view';
 import { Card } from '../../design-system';
 import { BreakdownCard } from './BreakdownCard';
 import { ChartCard } from './ChartCard';
-import { ResultNote } from './ResultNote';
+import { ResultNotes } from './ResultNotes';
 
 interface ResultDetailsProps {
   view: ResultView;
@@ -12,22 +12,19 @@ interface ResultDetailsProps {
   scheduleLink?: ReactNode;
 }
 
-function renderNotes(notes: NoteView[]): ReactElement[] {
-  return notes.map((note, index) => <ResultNote key={index} {...note} />);
-}
-
 /** What follows the result card, warnings first. The parent supplies the gap between the cards. */
 export function ResultDetails({ view, scheduleLink }: ResultDetailsProps): ReactElement {
   const { chart, sections, notes } = view;
   return (
     <>
-      {renderNotes(notes.filter(({ tone }) => tone === 'warning'))}
+      <ResultNotes notes={notes} tone="warning" />
       {chart && <ChartCard chart={chart} footer={scheduleLink} />}
       {sections.map((section, index) => (
         <BreakdownCard key={index} {...section} />
       ))}
       {!chart && Boolean(scheduleLink) && <Card>{scheduleLink}</Card>}
-      {renderNotes(notes.filter(({ tone }) => tone !== 'warning'))}
+      <ResultNotes notes={notes} tone="stale" />
+      <ResultNotes notes={notes} tone="info" />
     </>
   );
 }

@@ -9,6 +9,8 @@ import { translate } from '../../i18n';
 import { selectIsOnline } from '../../store/device-slice';
 import { useAppSelector } from '../../store/hooks';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface SourceListProps {
   sources: readonly SourceView[];
 }
@@ -21,7 +23,10 @@ function SourceRow({ authority, title, url, asOf }: SourceView): ReactElement {
       role="link"
       accessibilityHint={isOnline ? translate('calculator.sources.hint') : undefined}
       title={authority}
-      subtitle={translate('calculator.sources.detail', { title, date: formatPeriod(asOf) })}
+      subtitle={translate('calculator.sources.detail', {
+        title,
+        date: formatPeriod(asOf).replaceAll(' ', NO_BREAK_SPACE),
+      })}
       trailing={isOnline && <Icon name="open-outline" size={18} color="primary" />}
       onPress={() => openSource(url)}
     >

@@ -1,12 +1,17 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { presentResult } from '../../calculators/engine/present-result';
 import type { FieldState } from '../../calculators/engine/resolve-inputs';
 import { getToolTitle } from '../../calculators/engine/tool-text';
 import type { FieldFocus } from '../../components/fields/use-field-focus';
+import { KeyboardBar } from '../../components/result/KeyboardBar';
 import { ResultActions } from '../../components/result/ResultActions';
-import { useIsKeyboardVisible } from '../../design-system';
+import { useFontScale, useIsKeyboardVisible } from '../../design-system';
 import { useCalculation } from './calculation-context';
-import { KeyboardBar } from './KeyboardBar';
+
+/** A typical result card with its margins, at font scale 1. */
+const RESULT_CARD_HEIGHT = 220;
 
 /** Returns the next text field in the same group: up front, or under More options. */
 function findNextKey(states: FieldState[], focusedKey: string | undefined): string | undefined {
@@ -25,6 +30,12 @@ export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement
   const { evaluation, inputs, summary, status, focusedKey } = useCalculation();
   const toolId = evaluation.tool.id;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const fontScale = useFontScale();
+  const isMotionReduced = useReducedMotion();
+  const revealResult = useCallback(
+    () => focus.revealUnderForm(RESULT_CARD_HEIGHT * fontScale, !isMotionReduced),
+    [focus, fontScale, isMotionReduced],
+  );
 
   // Android's back button closes the keyboard but leaves the focus in the field.
   useEffect(() => {
@@ -38,13 +49,24 @@ export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement
           headline={summary?.headline}
           message={status?.detail ?? status?.message}
           focus={focus}
+          onDone={summary ? revealResult : undefined}
           nextKey={findNextKey(evaluation.fields, focusedKey)}
         />
       )}
       <ResultActions
         toolId={toolId}
         title={getToolTitle(toolId)}
-        result={summary && { inputs, view: summary }}
+        result={
+          evaluation.result
+            ? {
+                inputs,
+                // A getter, since only Share and Save need the whole view.
+                get view() {
+                  return presentResult(evaluation);
+                },
+              }
+            : null
+        }
         isHidden={isKeyboardVisible}
       />
     </>

@@ -10,7 +10,7 @@ import type { FormValues } from '../../components/fields/form-values';
 import { FormField } from '../../components/fields/FormField';
 import { PresetChips } from '../../components/fields/PresetChips';
 import type { FieldFocus } from '../../components/fields/use-field-focus';
-import { SPACING, useScaledContentWidth } from '../../design-system';
+import { SPACING, useContentWidth, useScaledContentWidth } from '../../design-system';
 import { useRateReader } from '../../hooks/use-rate-reader';
 import { useCalculation } from './calculation-context';
 import { MoreOptionsButton } from './MoreOptionsButton';
@@ -29,6 +29,8 @@ export function CalculatorForm({
   const { evaluation, inputs, fieldErrors, blockingKey } = useCalculation();
   const { tool, fields, errors } = evaluation;
   const rates = useRateReader();
+  const fullWidth = useContentWidth();
+  const halfWidth = Math.floor((fullWidth - COLUMN_GAP) / 2);
   const scaledWidth = useScaledContentWidth();
 
   const presets = useMemo(() => tool.getPresets?.(rates) ?? [], [tool, rates]);
@@ -72,16 +74,15 @@ export function CalculatorForm({
               onSelect={applyPreset}
             />
           )}
-          <View style={pairedKeys.includes(key) ? styles.halfWidth : styles.fullWidth}>
-            <FormField
-              toolId={tool.id}
-              control={control}
-              focus={focus}
-              state={state}
-              error={fieldErrors[key]}
-              isBlocking={errors?.[key] !== undefined}
-            />
-          </View>
+          <FormField
+            toolId={tool.id}
+            control={control}
+            focus={focus}
+            state={state}
+            error={fieldErrors[key]}
+            isBlocking={errors?.[key] !== undefined}
+            width={pairedKeys.includes(key) ? halfWidth : fullWidth}
+          />
         </Fragment>
       );
     });
@@ -103,7 +104,11 @@ export function CalculatorForm({
 }
 
 const styles = StyleSheet.create({
-  form: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: SPACING.md },
-  fullWidth: { width: '100%' },
-  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  form: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: COLUMN_GAP,
+    rowGap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
 });

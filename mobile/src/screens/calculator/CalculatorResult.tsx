@@ -6,10 +6,10 @@ import type { FormValues } from '../../components/fields/form-values';
 import { formatLabelledText } from '../../components/result/line-text';
 import { ResultCard } from '../../components/result/ResultCard';
 import { SourceList } from '../../components/result/SourceList';
+import { useSettledAnnouncement } from '../../hooks/use-settled-announcement';
 import { useCalculation } from './calculation-context';
 import { CalculatorDetails } from './CalculatorDetails';
 import { StatusCard } from './StatusCard';
-import { useSettledAnnouncement } from './use-settled-announcement';
 
 /** The result, or what it still needs, and its sources. */
 export function CalculatorResult({

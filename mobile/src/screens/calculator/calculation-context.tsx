@@ -10,8 +10,8 @@ import { type Control, useFormState, useWatch } from 'react-hook-form';
 
 import { evaluateTool, type Evaluation } from '../../calculators/engine/evaluate-tool';
 import type { RawInputs } from '../../calculators/engine/fields';
-import { presentResult } from '../../calculators/engine/present-result';
-import type { ResultView } from '../../calculators/engine/result-view';
+import { presentSummary } from '../../calculators/engine/present-result';
+import type { ResultSummary } from '../../calculators/engine/result-view';
 import type { Tool } from '../../calculators/engine/tool';
 import { type FormValues, toRawInputs } from '../../components/fields/form-values';
 import type { FieldFocus } from '../../components/fields/use-field-focus';
@@ -22,7 +22,7 @@ import { createFormFeedback, type FormFeedback } from './form-feedback';
 interface Calculation extends FormFeedback {
   inputs: RawInputs;
   evaluation: Evaluation;
-  summary: ResultView | null;
+  summary: ResultSummary | null;
   focusedKey: string | undefined;
 }
 
@@ -50,7 +50,7 @@ export function CalculationProvider({
   const { inputs, evaluation, summary } = useMemo(() => {
     const inputs = toRawInputs(values);
     const evaluation = evaluateTool(tool, inputs, environment);
-    return { inputs, evaluation, summary: evaluation.result ? presentResult(evaluation) : null };
+    return { inputs, evaluation, summary: evaluation.result ? presentSummary(evaluation) : null };
   }, [tool, values, environment]);
   const feedback = createFormFeedback({
     evaluation,

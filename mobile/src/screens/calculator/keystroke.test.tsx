@@ -4,7 +4,7 @@ import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react
 import { openCalculator, pressButton, typeInto } from '../../../test-support/calculator-screen';
 import { SAMPLE_INPUTS } from '../../../test-support/sample-inputs';
 import { Text } from '../../design-system';
-import { SETTLE_DELAY_MS } from './use-settled-announcement';
+import { SETTLE_DELAY_MS } from '../../hooks/use-settled-announcement';
 
 jest.mock('../../design-system/Text', () => {
   const textModule = jest.requireActual('../../design-system/Text');

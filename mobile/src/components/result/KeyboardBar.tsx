@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { LabelledText } from '../../calculators/engine/result-view';
-import type { FieldFocus } from '../../components/fields/use-field-focus';
-import { MemoizedText } from '../../components/result/MemoizedText';
+import type { FieldFocus } from '../fields/use-field-focus';
+import { MemoizedText } from './MemoizedText';
 import {
   createStylesHook,
   GUTTER,
@@ -22,6 +22,8 @@ interface KeyboardActionsProps {
   focus: FieldFocus;
   /** The text field after the focused one. */
   nextKey: string | undefined;
+  /** Called after Done has closed the keyboard. */
+  onDone?: () => void;
 }
 
 function BarButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
@@ -35,8 +37,18 @@ function BarButton({ label, onPress }: { label: string; onPress: () => void }): 
   );
 }
 
-const KeyboardActions = memo(function KeyboardActions({ focus, nextKey }: KeyboardActionsProps) {
+const KeyboardActions = memo(function KeyboardActions({
+  focus,
+  nextKey,
+  onDone,
+}: KeyboardActionsProps) {
   const isNarrow = useIsNarrowLayout();
+
+  function finishEditing(): void {
+    Keyboard.dismiss();
+    onDone?.();
+  }
+
   return (
     <>
       {nextKey !== undefined && !isNarrow && (
@@ -45,7 +57,7 @@ const KeyboardActions = memo(function KeyboardActions({ focus, nextKey }: Keyboa
           onPress={() => focus.focusField(nextKey)}
         />
       )}
-      <BarButton label={translate('common.done')} onPress={() => Keyboard.dismiss()} />
+      <BarButton label={translate('common.done')} onPress={finishEditing} />
     </>
   );
 });
