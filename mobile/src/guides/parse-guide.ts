@@ -9,8 +9,10 @@ import type { GuideBlock, GuideDocument, GuideLink, TextSpan } from './document'
 import { findGuide } from './guide-library';
 import { PlaceholderResolver } from './placeholder-resolver';
 
-/** Bounds the lexer's time, which is quadratic on some malformed Markdown. */
 export const MAX_BODY_LENGTH = 20_000;
+/** The lexer's time is quadratic in the length of a malformed paragraph. */
+export const MAX_PARAGRAPH_LENGTH = 1500;
+const BLANK_LINE = /\r?\n\r?\n/;
 
 type SpanStyle = Omit<TextSpan, 'text'>;
 
@@ -98,12 +100,19 @@ function convertTokens(
   });
 }
 
+function isWithinLimits(bodyMarkdown: string): boolean {
+  return (
+    bodyMarkdown.length <= MAX_BODY_LENGTH &&
+    bodyMarkdown.split(BLANK_LINE).every(({ length }) => length <= MAX_PARAGRAPH_LENGTH)
+  );
+}
+
 /** Returns undefined for a body that is too long or too deeply nested to show. */
 export function parseGuide(
   bodyMarkdown: string,
   environment: Environment,
 ): GuideDocument | undefined {
-  if (bodyMarkdown.length > MAX_BODY_LENGTH) return undefined;
+  if (!isWithinLimits(bodyMarkdown)) return undefined;
   const resolver = new PlaceholderResolver(environment);
   let blocks: GuideBlock[];
   try {
