@@ -9,10 +9,12 @@ from ngwee.rate_packs.revisions import find_revision, list_revision_dates
 
 # The app builds calendar dates from these tables.
 CALENDAR_TABLE_MAXIMUMS = {"due-days": 31, "due-months": 12}
+# The app does not render a longer guide. It counts UTF-16 code units.
+MAX_GUIDE_LENGTH = 20_000
 
 
 def validate_compatibility(pack: JsonObject, published_pack: JsonObject) -> None:
-    """Raise InvalidPackError if the valid `pack` lacks something that `published_pack` has."""
+    """Raise InvalidPackError unless apps that run on `published_pack` can run on `pack`."""
     raise_for_problems(pack, _check_compatibility(pack, published_pack))
 
 
@@ -24,6 +26,9 @@ def _check_compatibility(pack: JsonObject, published_pack: JsonObject) -> Iterat
     published_names = {point["indicator"] for point in published_pack["indicators"]}
     for name in sorted(published_names - {point["indicator"] for point in pack["indicators"]}):
         yield (), f"The indicator “{name}” is missing. Installed apps need it."
+    for index, guide in enumerate(pack["guides"]):
+        if len(guide["bodyMarkdown"].encode("utf-16-le")) // 2 > MAX_GUIDE_LENGTH:
+            yield ("guides", index), f"The app shows at most {MAX_GUIDE_LENGTH:,} characters."
     yield from _check_calendar_tables(pack)
 
 

@@ -32,7 +32,7 @@ FIELD_LABELS = {
     "updatedAt": "Updated",
     "url": "Link",
     "validUntil": "Valid until",
-    "verificationStatus": "Based on",
+    "verificationStatus": "Verification",
 }
 
 
@@ -95,6 +95,19 @@ def find_slip(old_value: Any, new_value: Any) -> str | None:
     if ratio <= 1 / SLIP_RATIO:
         return f"That is {min(1 - ratio, 0.99):.0%} below the last figure."
     return None
+
+
+def _extract_excerpts(old_text: str | None, new_text: str | None) -> tuple[str | None, str | None]:
+    """Shorten two long texts to the passage around their first difference."""
+    pairs = zip_longest(old_text or "", new_text or "")
+    common_length = next((index for index, (old, new) in enumerate(pairs) if old != new), 0)
+    start = max(0, common_length - MAX_VALUE_LENGTH // 2)
+    end = start + MAX_VALUE_LENGTH
+    old_excerpt, new_excerpt = (
+        text and f"{'…' if start else ''}{text[start:end]}{'…' if text[end:] else ''}"
+        for text in (old_text, new_text)
+    )
+    return old_excerpt, new_excerpt
 
 
 @dataclass(frozen=True)
@@ -215,7 +228,7 @@ class _Comparer:
             if name not in skipped_fields and old.get(name) != new.get(name):
                 old_text, new_text = (self._format_field(name, r.get(name)) for r in (old, new))
                 label = FIELD_LABELS.get(name, name.capitalize())
-                yield Difference(f"{prefix}{label}", old_text, new_text)
+                yield Difference(f"{prefix}{label}", *_extract_excerpts(old_text, new_text))
 
     def _format_field(self, name: str, value: Any) -> str | None:
         if value is None:
@@ -225,4 +238,4 @@ class _Comparer:
         text = value if isinstance(value, str) else json.dumps(value, ensure_ascii=False)
         if name == "verificationStatus":
             return figures.STATUS_LABELS.get(text, text)
-        return f"{text[:MAX_VALUE_LENGTH]}…" if len(text) > MAX_VALUE_LENGTH else text or "none"
+        return text or "none"

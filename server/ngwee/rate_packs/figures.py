@@ -10,8 +10,8 @@ from ngwee.rate_packs.models import JsonObject
 from ngwee.rate_packs.revisions import FIGURE_FIELDS, SCALE_KINDS
 
 STATUS_LABELS = {
-    "official": "Official text",
-    "corroborated": "Several sources",
+    "official": "Official",
+    "corroborated": "Cross-checked",
     "single-source": "One source",
     "unconfirmed": "Unconfirmed",
 }

@@ -25,7 +25,7 @@ def check_staleness(table: JsonObject, today: date) -> StaleTable | None:
         return StaleTable(table["id"], table["title"], reason, is_expired=True)
     age_days = (today - date.fromisoformat(table["asOf"])).days
     if "reviewIntervalDays" in table and age_days > table["reviewIntervalDays"]:
-        reason = f"Due for review; figures as of {format_date(table['asOf'])}"
+        reason = f"Not reviewed since {format_date(table['asOf'])}"
         return StaleTable(table["id"], table["title"], reason, is_expired=False)
     return None
 

@@ -29,8 +29,17 @@ def find_revision(table: JsonObject, day: str) -> JsonObject | None:
 def put_revision(table: JsonObject, revision: JsonObject) -> JsonObject:
     """Return a copy of `table` with `revision`, which replaces one of the same date."""
     revisions_by_date = {item["asOf"]: item for item in [*list_revisions(table), revision]}
-    *history, newest = (revisions_by_date[day] for day in sorted(revisions_by_date))
-    return table | newest | ({"history": history} if history else {})
+    return _replace_revisions(table, [revisions_by_date[day] for day in sorted(revisions_by_date)])
+
+
+def remove_revision(table: JsonObject, day: str) -> JsonObject:
+    """Return a copy of `table` without the revision dated `day`, which is not its only one."""
+    return _replace_revisions(table, [r for r in list_revisions(table) if r["asOf"] != day])
+
+
+def _replace_revisions(table: JsonObject, revisions: list[JsonObject]) -> JsonObject:
+    *history, newest = revisions
+    return table | newest | ({"history": history} if history or "history" in table else {})
 
 
 def list_revision_dates(*tables: JsonObject) -> list[str]:

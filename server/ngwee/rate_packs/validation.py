@@ -15,6 +15,8 @@ from ngwee.schema_fields import is_iso_date, is_storable_text
 
 MAX_PACK_BYTES = 1_000_000
 MAX_NESTING_DEPTH = 20
+# More rows than fit in MAX_PACK_BYTES. It bounds the cost of validating empty or malformed ones.
+MAX_ENTRY_COUNT = 30_000
 
 
 def validate_pack(pack: Any) -> None:
@@ -25,6 +27,10 @@ def validate_pack(pack: Any) -> None:
         )
     _check_size(pack)
     raise_for_problems(pack, _check_values(pack, ()))
+    if _count_entries(pack) > MAX_ENTRY_COUNT:
+        raise InvalidPackError(
+            f"The pack has more than {MAX_ENTRY_COUNT:,} rows and other entries."
+        )
     raise_for_problems(pack, _check_fields(pack))
     raise_for_problems(pack, _check_references(pack))
 
@@ -56,6 +62,18 @@ def _check_values(value: Any, path: ErrorPath) -> Iterator[Problem]:
         for key, item in value.items():
             yield from _check_values(key, path)
             yield from _check_values(item, (*path, key))
+
+
+def _count_entries(pack: JsonObject) -> int:
+    """Count the tables and the items of every list."""
+    tables = pack["tables"]
+    return _count_list_items(pack) + (len(tables) if isinstance(tables, dict) else 0)
+
+
+def _count_list_items(value: Any) -> int:
+    if isinstance(value, list):
+        return len(value) + sum(map(_count_list_items, value))
+    return sum(map(_count_list_items, value.values())) if isinstance(value, dict) else 0
 
 
 def _check_fields(pack: JsonObject) -> Iterator[Problem]:

@@ -55,6 +55,10 @@ class Workspace:
         ]
 
     @property
+    def sources(self) -> list[JsonObject]:
+        return self.parts.get("field:sources") or []
+
+    @property
     def summary(self) -> str:
         return summarize_changes(self.published_parts, self.parts)
 

@@ -37,12 +37,13 @@ legend {
 }
 
 .control:has([aria-invalid='true']) {
+  --focus-color: var(--error);
   border-color: var(--error);
 }
 
 .control:focus-within {
-  border-color: var(--primary);
-  box-shadow: 0 0 0 1px var(--primary);
+  border-color: var(--focus-color, var(--primary));
+  box-shadow: 0 0 0 1px var(--focus-color, var(--primary));
 }
 
 .control :is(input, select, textarea) {
@@ -56,6 +57,7 @@ legend {
   color: inherit;
   font: inherit;
   font-size: 1rem;
+  text-overflow: ellipsis;
 }
 
 .control option {

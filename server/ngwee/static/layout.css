@@ -250,7 +250,7 @@ section.stack {
 }
 
 .hero .row-text {
-  flex-basis: 280px;
+  flex: 1 1 280px;
   gap: 4px;
 }
 
@@ -264,7 +264,8 @@ section.stack {
 }
 
 @media (max-width: 599px) {
-  .hero > * {
+  .hero > *,
+  .page-heading > .button-row:has(.button) {
     flex-grow: 1;
   }
 }

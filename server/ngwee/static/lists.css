@@ -4,8 +4,15 @@
   overflow: hidden;
 }
 
-.list > li + li {
+.list > li + li,
+.list > details,
+.list > details > ul {
   border-top: 1px solid var(--border);
+}
+
+.list > details > summary {
+  justify-content: center;
+  outline-offset: -3px;
 }
 
 .row {
@@ -37,8 +44,11 @@ a.row:is(:hover, :active),
 
 .row-text {
   display: grid;
-  flex: 1 1 140px;
   gap: 1px;
+}
+
+.row-body > .row-text {
+  flex: 1 1 140px;
 }
 
 .row-trailing {
@@ -167,4 +177,12 @@ tbody tr {
 
 .row-trailing:not(:has(*)) {
   display: none;
+}
+
+.job-row {
+  align-items: start;
+}
+
+.job-row p {
+  flex-basis: 100%;
 }

@@ -57,6 +57,16 @@ def test_earlier_revision_can_be_corrected(console, published_pack):
     assert get_feed_value(console, *DIESEL_PRICE_PATH) == 35.38
 
 
+def test_date_of_an_unpublished_revision_can_be_moved(console, published_pack):
+    edit_table(console, "fuel-prices", {"Diesel": "36", "Applies from": "2027-12-01"})
+
+    page = edit_table(
+        console, "fuel-prices", {"Applies from": "2027-01-12"}, "?revision=2027-12-01"
+    )
+
+    assert get_text(page, ".difference-group") == "From 12 Jan 2027 Diesel K35.38 K36.00"
+
+
 def test_percentage_is_shown_as_percent(console, published_pack):
     page = parse_page(console.get("/console/rates/tables/vat"))
 

@@ -112,6 +112,16 @@ def test_downloaded_pack_can_be_edited_and_uploaded(console, published_pack):
     assert get_text(page, ".difference") == "zra · Title Tax information Tax rates"
 
 
+def test_difference_shows_the_changed_passage_of_a_long_text(app, console):
+    text_path, opening = ("guides", 0, "bodyMarkdown"), "Unchanged text. " * 100
+    publish_test_pack(app, build_pack({text_path: f"{opening}Old ending."}))
+
+    page = upload_pack(console, build_pack({text_path: f"{opening}New ending."}))
+
+    assert get_text(page, "del").endswith("Old ending.")
+    assert get_text(page, "ins").endswith("New ending.")
+
+
 @pytest.mark.parametrize(
     ("changes", "expected_error"),
     [

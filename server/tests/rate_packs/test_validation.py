@@ -78,6 +78,14 @@ def test_message_names_the_table_and_row(changes, expected_message):
     assert list_messages(validate_pack, build_pack(changes)) == [expected_message]
 
 
+def test_too_many_entries_are_refused_before_each_is_validated():
+    pack = build_pack({("tables", "paye", "rows"): [{}] * 30_000})
+
+    assert list_messages(validate_pack, pack) == [
+        "The pack has more than 30,000 rows and other entries."
+    ]
+
+
 def test_message_count_is_bounded():
     pack = build_pack({("tables", "paye", "rows"): [{}] * 100})
 
@@ -160,6 +168,7 @@ def test_oversized_file_is_refused_without_being_read_to_its_end():
         ({("tables", "paye", "rows", i, "key"): "a" for i in range(3)}, "rows without a key"),
         ({("tables", "vat", "unit"): "price"}, "must stay “percent”"),
         ({("tables", "paye", "kind"): "tiered"}, "must stay “bands”"),
+        ({("guides", 0, "bodyMarkdown"): "x" * 20_001}, "at most 20,000 characters"),
         ({("indicators", 3): REMOVE}, "The indicator “policy-rate” is missing."),
         ({("tables", "due-days", "rows", 0, "fixed"): 10.5}, "whole number from 1 to 31"),
         (

@@ -33,7 +33,7 @@ class PublishForm(ConsoleForm):
     publish_date = IsoDateField(
         "Publish on",
         [_skip_unless_scheduled, REQUIRED, validate_year],
-        description="It goes out shortly after midnight, Zambian time.",
+        description="It goes out soon after midnight. The figures apply from the dates shown.",
     )
     are_slips_confirmed = BooleanField("I checked the marked figures, and they are right")
 

@@ -18,7 +18,7 @@ from ngwee.rate_packs.models import JsonObject
 from ngwee.rate_packs.parts import compute_fingerprint, join_parts
 from ngwee.rate_packs.problems import InvalidPackError
 from ngwee.rate_packs.review_status import check_staleness
-from ngwee.rate_packs.revisions import SCALE_KINDS, group_rows, list_revisions
+from ngwee.rate_packs.revisions import SCALE_KINDS, group_rows, list_revision_dates, list_revisions
 
 # Tables that are reviewed at least this often are listed first.
 FREQUENT_REVIEW_DAYS = 92
@@ -67,11 +67,14 @@ def edit_table(table_id: str) -> ResponseReturnValue:
     revisions = list_revisions(table)
     revision_date = request.args.get("revision", table["asOf"])
     revision = next((item for item in revisions if item["asOf"] == revision_date), None)
+    published_table = workspace.published_parts.get(part_key)
     form = create_table_form(
         table,
         revision or abort(404),
-        workspace.parts["field:sources"],
+        workspace.sources,
         is_correction="revision" in request.args,
+        is_published=revision_date
+        in (list_revision_dates(published_table) if published_table else []),
     )
     if _validate_submission(form, table) and _save(form, part_key, form.build_table()):
         return redirect(url_for("drafts.review_draft"))
@@ -96,7 +99,7 @@ def edit_indicator(name: str) -> ResponseReturnValue:
     points = workspace.parts.get(part_key) or abort(404)
     period = request.args.get("period")
     corrected_point = next((point for point in points if point["period"] == period), None)
-    form = create_indicator_form(points, corrected_point, workspace.parts["field:sources"])
+    form = create_indicator_form(points, corrected_point, workspace.sources)
     if _validate_submission(form, points) and _save(form, part_key, form.build_points(points)):
         return redirect(url_for("drafts.review_draft"))
     return _render_editor(

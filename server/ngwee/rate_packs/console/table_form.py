@@ -25,7 +25,13 @@ from ngwee.rate_packs.console.fields import (
 )
 from ngwee.rate_packs.models import JsonObject
 from ngwee.rate_packs.parts import compute_fingerprint
-from ngwee.rate_packs.revisions import FIGURE_FIELDS, group_rows, list_revision_dates, put_revision
+from ngwee.rate_packs.revisions import (
+    FIGURE_FIELDS,
+    group_rows,
+    list_revision_dates,
+    put_revision,
+    remove_revision,
+)
 
 
 class TableForm(ConsoleForm):
@@ -39,16 +45,23 @@ class TableForm(ConsoleForm):
         description="After this day, the app notes that the figures may be out of date.",
     )
     verification_status = SelectField(
-        "Based on", choices=[SelectChoice(*item) for item in figures.STATUS_LABELS.items()]
+        "Verification",
+        description="Choose Official only if you read the authority’s own text.",
+        choices=[SelectChoice(*item) for item in figures.STATUS_LABELS.items()],
     )
     source_ids = SelectMultipleField("Sources")
 
-    def __init__(self, table: JsonObject, revision: JsonObject, **kwargs: Any) -> None:
+    def __init__(
+        self, table: JsonObject, revision: JsonObject, is_movable: bool, **kwargs: Any
+    ) -> None:
         super().__init__(**kwargs)
         self.table = table
         self.revision = revision
-        later_dates = (day for day in list_revision_dates(table) if day > revision["asOf"])
-        self.next_revision_date = next(later_dates, None)
+        dates = list_revision_dates(table)
+        index = dates.index(revision["asOf"])
+        self.is_movable = is_movable and index > 0
+        self.first_allowed_date = dates[index - 1 if self.is_movable else index]
+        self.next_revision_date = next(iter(dates[index + 1 :]), None)
 
     def get_figure_field(self, row_index: int) -> Field:
         field: Field = self[f"figure_{row_index}"]
@@ -62,9 +75,9 @@ class TableForm(ConsoleForm):
         if field.data is None:
             return
         day, next_date = field.data.isoformat(), self.next_revision_date
-        if day < self.revision["asOf"]:
+        if day < self.first_allowed_date:
             raise ValidationError(
-                f"Pick {format_date(self.revision['asOf'])} or later. "
+                f"Pick {format_date(self.first_allowed_date)} or later. "
                 "To change an earlier period, open it under History."
             )
         if next_date and day >= next_date:
@@ -114,8 +127,11 @@ class TableForm(ConsoleForm):
             "sourceIds": previous_ids if set(source_ids) == set(previous_ids) else source_ids,
             "verificationStatus": self.verification_status.data,
         }
-        is_unchanged = revision == self.revision
-        table = dict(self.table) if is_unchanged else put_revision(self.table, revision)
+        table = dict(self.table)
+        if revision != self.revision:
+            if self.is_movable:
+                table = remove_revision(table, self.revision["asOf"])
+            table = put_revision(table, revision)
         if self.next_revision_date is None:
             table.pop("validUntil", None)
             if self.valid_until.data:
@@ -133,9 +149,17 @@ def _create_figure_field(table: JsonObject, row: JsonObject) -> Any:
 
 
 def create_table_form(
-    table: JsonObject, revision: JsonObject, sources: list[JsonObject], *, is_correction: bool
+    table: JsonObject,
+    revision: JsonObject,
+    sources: list[JsonObject],
+    *,
+    is_correction: bool,
+    is_published: bool,
 ) -> TableForm:
-    """Build the editor of `revision`. Its date starts as today unless `is_correction` is true."""
+    """Build the editor of `revision`. Its date starts as today unless `is_correction` is true.
+
+    A new date adds a revision, except in the correction of an unpublished one, which it moves.
+    """
 
     class RevisionForm(TableForm):
         pass
@@ -158,7 +182,7 @@ def create_table_form(
         "verification_status": revision["verificationStatus"],
         "source_ids": revision["sourceIds"],
     }
-    form = RevisionForm(table, revision, data=initial_values)
+    form = RevisionForm(table, revision, is_correction and not is_published, data=initial_values)
     cited_first = sorted(sources, key=lambda source: source["id"] not in revision["sourceIds"])
     form.source_ids.choices = build_source_choices(cited_first)
     return form

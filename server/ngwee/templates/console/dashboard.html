@@ -2,6 +2,17 @@
 {% set section = "overview" %}
 {% block title %}Overview{% endblock %}
 {% block content %}
+{% macro stale_section(title, tables, icon_name, tone) %}
+{% if tables %}
+<section class="stack">
+  {{ ui.section_header(title) }}
+  {% call(table) ui.expandable_list(tables) %}
+  {{ ui.list_row(table.title, table.reason, url_for("tables.edit_table", table_id=table.table_id), icon_name, tone) }}
+  {% endcall %}
+</section>
+{% endif %}
+{% endmacro %}
+
 {% set pack = workspace.published_pack %}
 {% if pack %}
 <section class="card card-highlight hero">
@@ -18,29 +29,23 @@
 {{ packs.no_pack_state() }}
 {% endif %}
 
-<div class="columns">
+<div class="{{ 'columns' if pack else 'stack' }}">
   <div class="stack">
     {{ packs.scheduled_section(scheduled_workspaces) }}
-    {% if pack %}
+    {% if pack and not stale_tables %}
     <section class="stack">
-      {{ ui.section_header("Needs attention") }}
-      <ul class="card list">
-        {% for table in stale_tables %}
-        {{ ui.list_row(table.title, table.reason, url_for("tables.edit_table", table_id=table.table_id), *(("exclamation-circle", "error") if table.is_expired else ("clock", "warning"))) }}
-        {% else %}
-        {{ ui.list_row("Everything is up to date", "No table is expired or due for review.", icon_name="check-circle") }}
-        {% endfor %}
-      </ul>
+      {{ ui.section_header("Due for review") }}
+      <ul class="card list">{{ ui.list_row("Everything is up to date", "No table is expired or due for review.", icon_name="check-circle") }}</ul>
     </section>
     {% endif %}
+    {{ stale_section("Expired", stale_tables | selectattr("is_expired") | list, "exclamation-circle", "error") }}
+    {{ stale_section("Due for review", stale_tables | rejectattr("is_expired") | list, "clock", "warning") }}
     {% if unconfirmed_tables %}
     <section class="stack">
-      {{ ui.section_header("Unconfirmed figures") }}
-      <ul class="card list">
-        {% for table in unconfirmed_tables %}
-        {{ ui.list_row(table.title, url=url_for("tables.edit_table", table_id=table.id)) }}
-        {% endfor %}
-      </ul>
+      {{ ui.section_header("Unconfirmed") }}
+      {% call(table) ui.expandable_list(unconfirmed_tables, 3) %}
+      {{ ui.list_row(table.title, url=url_for("tables.edit_table", table_id=table.id), icon_name="question-mark-circle", tone="neutral") }}
+      {% endcall %}
     </section>
     {% endif %}
   </div>

@@ -61,6 +61,19 @@
 </li>
 {% endmacro %}
 
+{# The body of the {% call(item) %} renders one list_row. Later items open on request. #}
+{% macro expandable_list(items, visible_count=4) %}
+<div class="card list">
+  <ul class="list">{% for item in items[:visible_count] %}{{ caller(item) }}{% endfor %}</ul>
+  {% if items[visible_count:] %}
+  <details>
+    <summary>{{ items[visible_count:] | length }} more {{ icon("chevron-down", 16) }}</summary>
+    <ul class="list">{% for item in items[visible_count:] %}{{ caller(item) }}{% endfor %}</ul>
+  </details>
+  {% endif %}
+</div>
+{% endmacro %}
+
 {% macro section_header(title, url=none, link_label="See all") %}
 <div class="section-header">
   <h2>{{ title }}</h2>

@@ -6,6 +6,7 @@
 {% call ui.post_form(class_name="card stack narrow") %}
   <h2>Change your password</h2>
   <p class="secondary">This signs you out on every device.</p>
+  <input hidden readonly autocomplete="username" value="{{ get_current_operator().email }}">
   {{ ui.field(form.current_password) }}
   {{ ui.field(form.new_password) }}
   {{ ui.field(form.repeated_password) }}

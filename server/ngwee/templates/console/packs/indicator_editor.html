@@ -20,13 +20,11 @@
   {% endcall %}
   <section class="stack">
     {{ ui.section_header("History") }}
-    <ul class="card list">
-      {% for point in points | reverse %}
+    {% call(point) ui.expandable_list(points | reverse | list, 6) %}
       {% call ui.list_row(figures.format_period(point.period), url=url_for("tables.edit_indicator", name=name, period=point.period)) %}
         <span class="amount">{{ description.format_value(point.value) }}</span>
       {% endcall %}
-      {% endfor %}
-    </ul>
+    {% endcall %}
   </section>
 </div>
 {% endblock %}

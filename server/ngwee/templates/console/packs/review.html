@@ -43,7 +43,7 @@
         {% elif part_type == "indicator" and workspace.parts[part.part_key] %}
         <a class="button" href="{{ url_for('tables.edit_indicator', name=name, period=workspace.parts[part.part_key][-1].period) }}">Edit</a>
         {% endif %}
-        {{ resolve_button(part, "Undo", "undo", "Undo your change to " ~ part.title ~ "?") }}
+        {% if workspace.published_pack %}{{ resolve_button(part, "Undo", "undo", "Undo your change to " ~ part.title ~ "?") }}{% endif %}
       </div>
       {% endif %}
     {% endcall %}

@@ -4,7 +4,7 @@
 {% block back %}{{ ui.back_link(url_for("tables.list_tables"), "Rates and fees") }}{% endblock %}
 {% block actions %}{% if stale_table %}<span>{{ packs.staleness_pill(stale_table) }}</span>{% endif %}{% endblock %}
 {% block subtitle %}
-{%- if form.revision.asOf > today %}Figures that start on{% elif form.next_revision_date %}Figures of{% else %}Figures in force since{% endif %} {{ form.revision.asOf | date }}
+{%- if form.is_movable %}Your draft’s figures from{% elif form.revision.asOf > today %}Figures that start on{% elif form.next_revision_date %}Figures of{% else %}Figures in force since{% endif %} {{ form.revision.asOf | date }}
 {%- endblock %}
 
 {% block content %}
@@ -44,7 +44,14 @@
     {% endif %}
     <div class="card stack">
       {{ ui.field(form.as_of) }}
-      <p class="caption">A later date adds new figures and keeps the old ones as history. To correct a mistake, pick {{ form.revision.asOf | date }}.</p>
+      <p class="caption">
+        {% if form.is_movable %}
+        The first day on which these figures apply.
+        {% else %}
+        A later date adds new figures and keeps the old ones as history. To correct a mistake, pick {{ form.revision.asOf | date }}.
+        {% if stale_table %}If you checked and nothing has changed, save as it is.{% endif %}
+        {% endif %}
+      </p>
       <details class="options" {% if form.source_ids.errors or form.valid_until.errors or form.revision.verificationStatus == "unconfirmed" %}open{% endif %}>
         <summary>Sources and end date {{ icon("chevron-down", 16) }}</summary>
         <div class="stack">
@@ -89,14 +96,7 @@
     </section>
     <section class="stack">
       {{ ui.section_header("History") }}
-      {% set newest_first = revisions | reverse | list %}
-      <ul class="card list">{% for revision in newest_first[:4] %}{{ revision_row(revision) }}{% endfor %}</ul>
-      {% if newest_first[4:] %}
-      <details>
-        <summary>{{ newest_first[4:] | length | counted("earlier date") }} {{ icon("chevron-down", 16) }}</summary>
-        <ul class="card list">{% for revision in newest_first[4:] %}{{ revision_row(revision) }}{% endfor %}</ul>
-      </details>
-      {% endif %}
+      {% call(revision) ui.expandable_list(revisions | reverse | list) %}{{ revision_row(revision) }}{% endcall %}
     </section>
   </div>
 </div>
