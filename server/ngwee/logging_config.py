@@ -48,7 +48,7 @@ LOGGING_CONFIG: dict[str, Any] = {
 class GunicornLogger(glogging.Logger):
     """Logs each request as fields, without its address, query string or headers."""
 
-    def access(self, resp: Any, req: Any, environ: dict[str, Any], request_time: timedelta) -> None:
+    def access(self, resp: Any, req: Any, environ: Any, request_time: timedelta) -> None:
         fields = {
             "method": req.method,
             "path": req.path,

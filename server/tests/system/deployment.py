@@ -26,6 +26,21 @@ from tests.waiting import TIMEOUT_SECONDS, wait_until
 CELERY_COMMAND = build_module_command("celery", "--app", "ngwee.jobs.worker")
 
 
+def build_environment(database_url, web_port, redis_port, mail_port):
+    return os.environ | {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": f"redis://127.0.0.1:{redis_port}",
+        "SECRET_KEY": "test-secret-key-of-at-least-32-characters",
+        "PUBLIC_URL": "https://ngwee.example.org",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(mail_port),
+        "MAIL_SECURITY": "none",
+        "MAIL_DEFAULT_SENDER": "ngwee@example.org",
+        "WEB_BIND": f"127.0.0.1:{web_port}",
+        "FLASK_APP": "ngwee",
+    }
+
+
 class Mailbox:
     def __init__(self):
         self.messages = []
@@ -65,18 +80,9 @@ class Deployment(ExitStack):
         self.url = f"http://127.0.0.1:{self.web_port}"
         self.mailbox = Mailbox()
         self.redis_process = None
-        self.environment = os.environ | {
-            "DATABASE_URL": database_url,
-            "REDIS_URL": f"redis://127.0.0.1:{self.redis_port}",
-            "SECRET_KEY": "test-secret-key-of-at-least-32-characters",
-            "PUBLIC_URL": "https://ngwee.example.org",
-            "MAIL_SERVER": "127.0.0.1",
-            "MAIL_PORT": str(self.mail_port),
-            "MAIL_SECURITY": "none",
-            "MAIL_DEFAULT_SENDER": "ngwee@example.org",
-            "WEB_BIND": f"127.0.0.1:{self.web_port}",
-            "FLASK_APP": "ngwee",
-        }
+        self.environment = build_environment(
+            database_url, self.web_port, self.redis_port, self.mail_port
+        )
 
     def start(self):
         mail_server = Controller(
@@ -113,7 +119,8 @@ class Deployment(ExitStack):
             connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
             try:
                 connection.execute(
-                    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s",
+                    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                    "WHERE datname = %s",
                     [name],
                 )
                 yield

@@ -40,8 +40,8 @@ def kill_process_group(process):
 
 
 @contextmanager
-def start_process(command, log_path, environment=None):
-    """Run `command` and its children under MEMORY_CAP_BYTES each."""
+def start_process(command, log_path, environment=None, *, is_memory_capped=True):
+    """Run `command` in its own process group. The cap applies to each process in it."""
     with log_path.open("ab") as log:
         process = subprocess.Popen(
             command,
@@ -50,7 +50,7 @@ def start_process(command, log_path, environment=None):
             stdout=log,
             stderr=log,
             start_new_session=True,
-            preexec_fn=_cap_memory,
+            preexec_fn=_cap_memory if is_memory_capped else None,
         )
     try:
         yield process
