@@ -25,7 +25,7 @@ def get_latest_rates() -> Response:
 
 @blueprint.get("/history")
 @blueprint.doc(operationId="getFxHistory")
-@blueprint.arguments(FxHistoryQuerySchema, location="query")
+@blueprint.arguments(FxHistoryQuerySchema(), location="query")
 @blueprint.alt_response(200, schema=FxHistorySchema, success=True)
 @blueprint.alt_response(304, description="If-None-Match holds the current ETag.")
 @blueprint.alt_response(503, schema=ApiErrorSchema, description="The database is unavailable.")

@@ -30,4 +30,6 @@ def import_rates(file: Path, dry_run: bool) -> None:
     db.session.commit()
     for cell in plan.skipped_cells:
         click.echo(f"Skipped {cell.format_location()}: {cell.reason}")
+    for warning in plan.warnings:
+        click.echo(f"Check: {warning}")
     click.echo(f"{'Dry run' if dry_run else 'Imported'}: {plan.counts.format_summary()}.")

@@ -9,9 +9,7 @@ from ngwee.extensions import db
 from ngwee.formatting import format_date
 from ngwee.fx import store
 from ngwee.fx.currencies import CURRENCIES
-
-# A larger move from the previous rate needs the operator's confirmation.
-MAX_UNCONFIRMED_MOVE = Decimal("0.05")
+from ngwee.fx.large_moves import describe_large_move
 
 # Kwacha per unit by currency. None is "no rate on this day".
 DayRates = Mapping[str, Decimal | None]
@@ -33,12 +31,9 @@ def list_warnings(day: date, changes: DayRates) -> list[str]:
         if rate is None:
             warnings.append(f"The {currency} rate for this day will be removed.")
         elif previous := store.find_newest_rate(currency, before=day):
-            move = rate / previous.zmw_per_unit - 1
-            if abs(move) > MAX_UNCONFIRMED_MOVE:
-                warnings.append(
-                    f"{currency} at K{rate} is {abs(move):,.0%} {'above' if move > 0 else 'below'} "
-                    f"the K{previous.zmw_per_unit} of {format_date(previous.day)}."
-                )
+            previous_point = (previous.day, previous.zmw_per_unit)
+            if description := describe_large_move(currency, rate, previous_point):
+                warnings.append(description)
     return warnings
 
 

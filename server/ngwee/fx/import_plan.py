@@ -11,6 +11,7 @@ from ngwee.fx import store
 from ngwee.fx.importer.pipeline import parse_rate_file
 from ngwee.fx.importer.records import Rate, RateBatch, SkippedCell
 from ngwee.fx.importer.rules.manual_rates import find_manual_conflicts
+from ngwee.fx.large_moves import list_newest_moves
 
 WRITE_BATCH_SIZE = 1_000
 
@@ -35,6 +36,7 @@ class ImportPlan:
     changed_rates: list[tuple[Rate, Decimal]]
     unchanged_count: int
     skipped_cells: list[SkippedCell]
+    warnings: list[str]
 
     @property
     def counts(self) -> ImportCounts:
@@ -62,8 +64,14 @@ def plan_import(checked_batch: RateBatch) -> ImportPlan:
         for rate in rates
         if stored_rates.get(rate.key, rate.zmw_per_unit) != rate.zmw_per_unit
     ]
-    unchanged_count = len(rates) - len(added_rates) - len(changed_rates)
-    return ImportPlan(added_rates, changed_rates, unchanged_count, sorted(batch.skipped_cells))
+    written_rates = added_rates + [rate for rate, _ in changed_rates]
+    return ImportPlan(
+        added_rates,
+        changed_rates,
+        unchanged_count=len(rates) - len(written_rates),
+        skipped_cells=sorted(batch.skipped_cells),
+        warnings=list_newest_moves(written_rates, stored_rates),
+    )
 
 
 def apply_import(

@@ -93,7 +93,7 @@ def edit_day() -> ResponseReturnValue:
     elif form.validate():
         warnings = day_entry.list_warnings(day, form.get_changes())
         if (form.is_confirmed.data or not warnings) and _save_day(day, form):
-            flash(f"Saved the rates for {format_date(day)}. Phones get them at once.", "success")
+            flash(f"Saved the rates for {format_date(day)}. They are live.", "success")
             return redirect(url_for(".show_rates"))
     return render_form_page(
         "console/fx/day.html",

@@ -27,8 +27,8 @@ UNFINISHED_STATUSES = (JobStatus.QUEUED, JobStatus.RUNNING)
 JOB_TITLES: dict[str, str] = {
     JobKind.IMPORT: "Exchange-rate import",
     JobKind.PUBLICATION: "Scheduled publication",
-    JobKind.STALENESS: "Daily check for old rates",
-    JobKind.RETENTION: "Removal of old records",
+    JobKind.STALENESS: "Check for old rates",
+    JobKind.RETENTION: "Old-record removal",
 }
 
 

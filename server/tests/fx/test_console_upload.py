@@ -45,13 +45,21 @@ def test_preview_lists_added_changed_and_skipped_and_writes_nothing(console, imp
     assert get_latest_date(console) == "2027-01-07"
 
 
+def test_preview_warns_of_a_large_move_into_the_newest_day(console):
+    content = build_plain_csv("2027-01-07,GBP,28.5", "2027-01-08,GBP,25.5")
+
+    assert "GBP at K25.5000 is 11% below the K28.5000 of 7 Jan 2027." in get_text(
+        upload_file(console, content), ".notice"
+    )
+
+
 def test_confirmation_imports_and_is_listed_in_jobs_and_the_audit_log(console):
     result_page = console.submit_form(upload_file(console), "Import 2 rates")
 
     summary = "rates.csv: 2 added, 0 changed, 0 unchanged, 1 skipped."
     assert get_text(result_page, "h1") == "Rates imported"
     assert get_latest_date(console) == "2027-01-08"
-    assert f"{summary} Done" in get_text(console.get("/console/jobs"))
+    assert f"Done {summary}" in get_text(console.get("/console/jobs"))
     assert f"Imported {summary} operator@" in get_text(console.get("/console/audit"))
 
 

@@ -5,7 +5,7 @@
   {% for status in statuses %}
   {% set rate = status.newest_rate %}
   {% set detail = "K%s · %s" | format(rate.zmw_per_unit, rate.day | date) if rate else none %}
-  {% call ui.list_row(status.name, detail, url_for("fx_console.edit_day", date=rate.day if rate else none)) %}
+  {% call ui.list_row(status.name, detail, url_for("fx_console.edit_day")) %}
     {% set age_text = "No rate" if not rate else "Today" if status.age_days < 1 else (status.age_days | counted("day")) ~ " old" %}
     {{ ui.pill(age_text, *(("warning", "exclamation-triangle") if status.is_stale else ("success", "check"))) }}
   {% endcall %}

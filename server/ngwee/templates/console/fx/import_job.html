@@ -13,7 +13,7 @@
 {% block content %}
 {% if job.status == "succeeded" %}
 <div class="card stack">
-  {{ ui.notice("success", "The rates are saved. Phones get them at once.") }}
+  {{ ui.notice("success", "The rates are saved and live.") }}
   {{ fx_ui.count_stats(counts, ["Added", "Changed", "Already there", "Skipped"]) }}
 </div>
 {{ fx_ui.skipped_list("Skipped, last row first", rate_import.skipped_cells | reverse | list) }}

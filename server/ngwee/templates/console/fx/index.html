@@ -3,14 +3,12 @@
 {% set section = "fx" %}
 {% block title %}Exchange rates{% endblock %}
 {% block subtitle %}Kwacha for one unit of each currency, midway between Buy and Sale.{% endblock %}
-{% block actions %}
-<a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter rates by hand</a>
-{% endblock %}
 {% block content %}
 <div class="columns">
   <section class="stack">
     {{ ui.section_header("On phones now") }}
     {% include "console/fx/_rate_ages.html" %}
+    <a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter rates by hand</a>
   </section>
   <section class="stack">
     {{ ui.section_header("Upload a file") }}
@@ -27,7 +25,7 @@
   {{ ui.section_header("Recent uploads") }}
   <ul class="card list">
     {% for rate_import in recent_imports %}
-    {% call ui.list_row(rate_import.file_name, rate_import.uploaded_by ~ " · " ~ rate_import.uploaded_at | datetime, url_for(".show_import", import_id=rate_import.id), "document-text", "violet") %}
+    {% call ui.list_row(rate_import.file_name, rate_import.uploaded_at | datetime, url_for(".show_import", import_id=rate_import.id)) %}
       {{ jobs_ui.status_pill(rate_import.job) if rate_import.job else ui.pill("Not imported", "warning") }}
     {% endcall %}
     {% endfor %}

@@ -6,6 +6,12 @@
 {% set write_count = plan.counts.added + plan.counts.changed %}
 <div class="card stack">
   {{ fx_ui.count_stats(plan.counts, ["To add", "To change", "Already there", "Skipped"]) }}
+  {% if plan.warnings %}
+  {% call ui.notice("warning") %}
+    <strong>Check the newest rates, which phones will show</strong>
+    <ul>{% for warning in plan.warnings %}<li>{{ warning }}</li>{% endfor %}</ul>
+  {% endcall %}
+  {% endif %}
   {% if not write_count %}
   {{ ui.notice("info", "There is nothing to import: every usable rate in this file is already there.") }}
   {% endif %}
@@ -17,8 +23,12 @@
   </div>
 </div>
 <div class="import-lists">
-  {% call(change) fx_ui.folded_list("To change", plan.changed_rates) %}{{ fx_ui.rate_item(*change) }}{% endcall %}
-  {% call(rate) fx_ui.folded_list("To add, newest first", plan.added_rates) %}{{ fx_ui.rate_item(rate) }}{% endcall %}
+  {% if write_count %}
+  <div class="stack">
+    {% call(change) fx_ui.folded_list("To change", plan.changed_rates) %}{{ fx_ui.rate_item(*change) }}{% endcall %}
+    {% call(rate) fx_ui.folded_list("To add, newest first", plan.added_rates) %}{{ fx_ui.rate_item(rate) }}{% endcall %}
+  </div>
+  {% endif %}
   {{ fx_ui.skipped_list("Skipped, last row first", plan.skipped_cells | reverse | list) }}
 </div>
 {% endblock %}

@@ -11,9 +11,17 @@
 <ul class="card list">
   {% for job in jobs %}
   {% set icon_name, tone = tiles[job.kind] %}
-  {% call ui.list_row(job.title, [job.created_at | datetime, job.summary] | select | join(" · "), icon_name=icon_name, tone=tone) %}
-    {{ status_pill(job) }}
-  {% endcall %}
+  <li class="row job-row">
+    {{ ui.tile(icon_name, tone) }}
+    <div class="row-body">
+      <div class="row-text">
+        <strong>{{ job.title }}</strong>
+        <span class="caption">{{ job.created_at | datetime }}</span>
+      </div>
+      {{ status_pill(job) }}
+      {% if job.summary %}<p class="caption">{{ job.summary }}</p>{% endif %}
+    </div>
+  </li>
   {% endfor %}
 </ul>
 {% else %}
