@@ -9,6 +9,8 @@ import dateStrings from '../i18n/en/dates.json';
 // A date is a `YYYY-MM-DD` string in the device's time zone. Such strings sort chronologically.
 
 export const MONTHS_PER_YEAR = 12;
+/** The day count of a year in interest calculations, leap years included. */
+export const DAYS_PER_YEAR = 365;
 
 const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const { months: MONTH_NAMES, weekdays: WEEKDAY_NAMES } = dateStrings;

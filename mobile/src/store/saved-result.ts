@@ -47,7 +47,11 @@ const chartSchema = v.variant('kind', [
 
 const resultViewSchema: v.GenericSchema<ResultView> = v.object({
   inputs: v.array(labelledText),
-  headline: v.object({ ...labelledText.entries, caption: optionalText }),
+  headline: v.object({
+    ...labelledText.entries,
+    caption: optionalText,
+    isWarning: v.optional(v.boolean()),
+  }),
   highlights: v.array(labelledText),
   shares: v.array(v.object({ label: v.string(), fraction: v.number(), percent: v.string() })),
   sections: v.array(

@@ -1,7 +1,11 @@
 import { type Decimal, ONE, roundMoney } from '../../formatting/decimal';
-import type { Message } from '../engine/message';
+import { createMessage, type Message } from '../engine/message';
 import { asKwacha, asNumber } from '../engine/quantity';
-import { describeQuotient } from '../engine/result-builders';
+import {
+  describeDifference,
+  describeQuotient,
+  describeRateOnBase,
+} from '../engine/result-builders';
 
 /** A tax that is added to a price, such as VAT or excise. `net + tax = gross`. */
 export interface AddedTax {
@@ -24,4 +28,19 @@ export function extractTax(gross: Decimal, rate: Decimal): AddedTax {
 /** `K1,165 ÷ 1.165`: the working of the net in `extractTax`. */
 export function describeExtractedNet(gross: Decimal, rate: Decimal): Message {
   return describeQuotient(asKwacha(gross), asNumber(ONE.plus(rate)));
+}
+
+/** `K1,000 × 16.5%`, or `K1,165 − (K1,165 ÷ 1.165)` for a tax that was taken out of its gross. */
+export function describeTax(
+  { net, gross }: AddedTax,
+  rate: Decimal,
+  isInclusive: boolean,
+): Message {
+  if (!isInclusive) {
+    return describeRateOnBase(net, rate);
+  }
+  const extractedNet = createMessage('working.parentheses', {
+    value: describeExtractedNet(gross, rate),
+  });
+  return describeDifference(asKwacha(gross), extractedNet);
 }

@@ -61,6 +61,7 @@ function presentHeadline({ tool, result }: SuccessfulEvaluation): ResultView['he
     label: formatOptionalMessage(result.headline?.label) ?? getOutputLabel(tool.id, outputKey),
     value: formatFigure(result.headline?.value ?? quantity),
     caption: formatOptionalMessage(result.headline?.caption),
+    isWarning: result.headline?.isWarning,
   };
 }
 

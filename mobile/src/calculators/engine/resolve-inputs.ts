@@ -112,7 +112,10 @@ export function resolveInputs(
     // A field whose default is unavailable must be typed; it never silently becomes 0.
     const needsValue = field.required || tool.defaults?.[key] !== undefined;
     if (value === undefined && (needsValue || !isEmpty)) {
-      errors[key] = parseErrors[key] ?? createMessage('errors.required');
+      errors[key] =
+        parseErrors[key] ??
+        tool.requiredMessages?.[key]?.(inputs, displayContext) ??
+        createMessage('errors.required');
     } else {
       inputs[key] = value ?? getNeutralValue(field, context.today);
     }

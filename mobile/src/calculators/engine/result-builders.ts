@@ -71,6 +71,20 @@ export function createSummedSection(
   return { title: title && toMessage(title), lines, total: createMoneyLine(totalLabel, total) };
 }
 
+/** Returns the difference between two lines, with the larger first so that it is never negative. */
+export function createDifferenceSection(
+  lines: [BreakdownLine, BreakdownLine],
+  totalLabel: MessageSource,
+  title?: MessageSource,
+): BreakdownSection {
+  const [first, second] = lines;
+  const [larger, smaller] = second.amount.value.greaterThan(first.amount.value)
+    ? [second, first]
+    : lines;
+  const deduction = { ...smaller, amount: asMoney(smaller.amount.value.negated()) };
+  return createSummedSection([larger, ...omitZeroLine(deduction)], totalLabel, title);
+}
+
 export function createHighlight(label: MessageSource, value: Quantity): LabelledQuantity {
   return { label: toMessage(label), value };
 }

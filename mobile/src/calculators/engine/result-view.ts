@@ -73,7 +73,8 @@ export interface SourceView {
 
 export interface ResultView {
   inputs: LabelledText[];
-  headline: LabelledText & { caption?: string };
+  /** `isWarning` marks an answer that is a problem for the user, such as a payslip that differs. */
+  headline: LabelledText & { caption?: string; isWarning?: boolean };
   highlights: LabelledText[];
   shares: ShareView[];
   sections: SectionView[];

@@ -75,8 +75,13 @@ export interface NextTool {
 export interface CalculationResult {
   /** The tool's contract, labelled by `<tool>.outputs.<key>`. The first entry is the headline. */
   outputs: Readonly<Record<string, Quantity>>;
-  /** Replaces the headline's label or value, or adds a caption below it. */
-  headline?: { label?: Message; value?: Quantity | Message; caption?: Message };
+  /** Replaces the headline's label or value, adds a caption below it, or marks it as a problem. */
+  headline?: {
+    label?: Message;
+    value?: Quantity | Message;
+    caption?: Message;
+    isWarning?: boolean;
+  };
   /** Up to three secondary figures in the result card. */
   highlights?: LabelledQuantity[];
   /** Up to five non-negative parts of a whole, drawn as one split bar in the result card. */

@@ -67,6 +67,8 @@ interface ToolDefinition<Fields extends readonly Field[], Inputs> {
   visibility?: { [Key in keyof Inputs]?: FieldRule<Inputs, boolean> };
   /** Replaces `<tool>.fields.<key>.help` with help that quotes a figure. */
   help?: { [Key in keyof Inputs]?: FieldRule<Inputs, Message | undefined> };
+  /** Replaces "Required" with a message that says why the field is asked for. */
+  requiredMessages?: { [Key in keyof Inputs]?: FieldRule<Inputs, Message> };
   /** Labelled by `<tool>.presetsLabel`. */
   getPresets?(rates: RateReader): Preset[];
   /** Pure. Throws `InputError` where the inputs have no result. */

@@ -1,8 +1,8 @@
 import { type Decimal, roundMoney } from '../../formatting/decimal';
 import type { ToolTextKey } from '../../i18n';
-import { type AddedTax, describeExtractedNet } from '../common/added-tax';
-import { createMessage, type Message } from '../engine/message';
-import { asKwacha, asKwh, asMoney, asPrice, asRate } from '../engine/quantity';
+import { type AddedTax, describeTax } from '../common/added-tax';
+import { createMessage } from '../engine/message';
+import { asKwh, asMoney, asPrice, asRate } from '../engine/quantity';
 import type {
   BreakdownLine,
   BreakdownSection,
@@ -13,19 +13,10 @@ import {
   createHighlight,
   createMoneyLine,
   createSummedSection,
-  describeDifference,
   describeProduct,
-  describeRateOnBase,
   omitZeroLine,
 } from '../engine/result-builders';
 import type { Purchase, Tariff } from './electricity-tariff';
-
-/** `K416.68 × 3%`, or `K500 − K500 ÷ 1.165` for a tax that was taken out of its gross. */
-function describeTax({ net, gross }: AddedTax, rate: Decimal, isInclusive: boolean): Message {
-  return isInclusive
-    ? describeDifference(asKwacha(gross), describeExtractedNet(gross, rate))
-    : describeRateOnBase(net, rate);
-}
 
 /** Lists each tier, with a bar of its share of the units, then the charges on top. */
 export function createPurchaseSection(purchase: Purchase, tariff: Tariff): BreakdownSection {
@@ -49,6 +40,7 @@ export function createPurchaseSection(purchase: Purchase, tariff: Tariff): Break
       createTaxLine('electricity.vatAtRate', vat, tariff.vatRate),
     ],
     'terms.total',
+    'electricity.purchaseTitle',
   );
 }
 

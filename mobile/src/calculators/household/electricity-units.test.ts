@@ -29,8 +29,8 @@ test('lists each tier that the purchase reaches', () => {
   expect(sections[0].lines.map(({ label, value, working }) => [label, value, working])).toEqual([
     ['150.00 kWh × K2.42', 'K363.00', undefined],
     ['15.56 kWh × K3.45', 'K53.68', undefined],
-    ['Excise at 3%', 'K12.50', 'K429.18 − K429.18 ÷ 1.03'],
-    ['VAT at 16.5%', 'K70.82', 'K500 − K500 ÷ 1.165'],
+    ['Excise at 3%', 'K12.50', 'K429.18 − (K429.18 ÷ 1.03)'],
+    ['VAT at 16.5%', 'K70.82', 'K500 − (K500 ÷ 1.165)'],
   ]);
 });
 

@@ -1,4 +1,9 @@
-import { addMonthsToDate, countDaysBetween, MONTHS_PER_YEAR } from '../../formatting/dates';
+import {
+  addMonthsToDate,
+  countDaysBetween,
+  DAYS_PER_YEAR,
+  MONTHS_PER_YEAR,
+} from '../../formatting/dates';
 import { type Decimal, HUNDRED } from '../../formatting/decimal';
 import {
   calculateGrowth,
@@ -6,7 +11,7 @@ import {
   dropInexactDigits,
   raiseToFraction,
 } from './growth';
-import { DAYS_PER_YEAR, PRICE_DECIMALS } from './securities';
+import { PRICE_DECIMALS } from './securities';
 
 export const COUPONS_PER_YEAR = 2;
 

@@ -17,13 +17,7 @@ import {
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 import { calculatePeriodFactor, raiseToFraction } from './growth';
-import {
-  createDepositLines,
-  createGrowthChart,
-  createSavingsShares,
-  projectPlan,
-  sumDeposits,
-} from './savings-plan';
+import { createDepositLines, createGrowthChart, projectPlan, sumDeposits } from './savings-plan';
 
 const PERIODS_PER_YEAR = { monthly: 12, quarterly: 4, annually: 1 } as const;
 const SHOWN_RATE_DECIMALS = 6;
@@ -49,9 +43,12 @@ export const compoundInterestTool = defineTool({
     const totalDeposits = sumDeposits(plan);
     const interest = futureValue.minus(totalDeposits);
     const monthlyRate = monthlyFactor.minus(ONE).times(HUNDRED);
-    const interestWorking = createMessage('compound-interest.interestWorking', {
-      rate: asTypedRate(monthlyRate.toDecimalPlaces(SHOWN_RATE_DECIMALS)),
-    });
+    const interestWorking =
+      compounding === 'monthly'
+        ? createMessage('savings.interestWorking', { rate: asTypedRate(annualRate) })
+        : createMessage('compound-interest.interestWorking', {
+            rate: asTypedRate(monthlyRate.toDecimalPlaces(SHOWN_RATE_DECIMALS)),
+          });
     return {
       outputs: {
         futureValue: asMoney(futureValue),
@@ -63,7 +60,7 @@ export const compoundInterestTool = defineTool({
         createHighlight('savings.deposits', asMoney(totalDeposits)),
         createHighlight('terms.interest', asMoney(interest)),
       ],
-      shares: createSavingsShares(totalDeposits, interest),
+
       sections: [
         createSummedSection(
           [

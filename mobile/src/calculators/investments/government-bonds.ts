@@ -163,13 +163,17 @@ export const governmentBondsTool = defineTool({
         createHighlight('government-bonds.netCoupon', asMoney(netCoupon)),
       ],
       sections: [
-        { lines: [createLine('government-bonds.outputs.price', price, priceWorking), costLine] },
+        {
+          title: createMessage('securities.costTitle'),
+          lines: [createLine('government-bonds.outputs.price', price, priceWorking), costLine],
+        },
         createSummedSection(
           [
             createMoneyLine('government-bonds.outputs.couponPayment', coupon, couponWorking),
             ...lines,
           ],
           'government-bonds.netCoupon',
+          'government-bonds.couponTitle',
         ),
         createSummedSection(
           [
@@ -178,6 +182,7 @@ export const governmentBondsTool = defineTool({
             createDeductionLine('securities.cost', cost),
           ],
           'government-bonds.outputs.netReturn',
+          'securities.returnTitle',
         ),
       ],
       schedule: createSchedule(calendar.paymentDates, { faceValue, coupon, netCoupon }),

@@ -58,3 +58,8 @@ test('takes the latest index and its month from the pack', () => {
     presentTool(inflationTool, { amount: '1000', fromYear: '2015' }, { pack }).headline,
   ).toMatchObject({ label: 'Same value in December 2026', value: 'K4,000.00' });
 });
+
+test('looks ahead over a lifetime', () => {
+  const inputs = { mode: 'future', amount: '1000', yearCount: '70', inflationRate: '1' };
+  expect(runTool(inflationTool, inputs).outputs.equivalentAmount).toBe('2006.76');
+});

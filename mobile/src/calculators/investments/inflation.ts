@@ -174,7 +174,7 @@ export const inflationTool = defineTool({
     defineEnumField('mode', ['past', 'future']),
     defineMoneyField('amount', { required: true }),
     defineIntField('fromYear', { required: true, unit: 'calendarYear', min: 1900, max: 2099 }),
-    defineIntField('yearCount', { required: true, unit: 'years', min: 1, max: 50 }),
+    defineIntField('yearCount', { required: true, unit: 'years', min: 1, max: 100 }),
     definePercentField('inflationRate'),
   ],
   defaults: {

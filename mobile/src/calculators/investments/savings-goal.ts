@@ -27,7 +27,6 @@ import {
 import {
   createDepositLines,
   createGrowthChart,
-  createSavingsShares,
   projectPlan,
   type SavingsPlan,
   sumDeposits,
@@ -108,10 +107,10 @@ function explainPlan(plan: SavingsPlan, annualRate: Decimal): Omit<CalculationRe
     return { sections: [createSummedSection(depositLines, 'savings.deposits')] };
   }
   const interest = balance.minus(deposits);
-  const working = createMessage('savings-goal.interestWorking', { rate: asTypedRate(annualRate) });
+  const working = createMessage('savings.interestWorking', { rate: asTypedRate(annualRate) });
   return {
     highlights: [depositHighlight, createHighlight('terms.interest', asMoney(interest))],
-    shares: createSavingsShares(deposits, interest),
+
     sections: [
       createSummedSection(
         [...depositLines, createMoneyLine('terms.interest', interest, working)],

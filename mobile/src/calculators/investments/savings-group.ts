@@ -1,18 +1,16 @@
-import { HUNDRED, roundMoney } from '../../formatting/decimal';
+import { Decimal, HUNDRED, roundMoney } from '../../formatting/decimal';
 import { defineMoneyField } from '../engine/fields';
 import { createMessage } from '../engine/message';
 import { asKwacha, asMoney, asPercent } from '../engine/quantity';
 import {
-  createDeductionLine,
+  createDifferenceSection,
   createHighlight,
   createMoneyLine,
   createNextTool,
-  createSummedSection,
   createWarningNote,
   describeDifference,
   describeProduct,
   describeQuotient,
-  omitZeroLine,
 } from '../engine/result-builders';
 import { defineTool, InputError } from '../engine/tool';
 
@@ -40,7 +38,10 @@ export const savingsGroupTool = defineTool({
       describeProduct(asKwacha(fundValue), asKwacha(memberSavings)),
       asKwacha(groupSavings),
     );
-    const profitWorking = describeDifference(asKwacha(shareAmount), asKwacha(memberSavings));
+    const profitWorking = describeDifference(
+      asKwacha(Decimal.max(shareAmount, memberSavings)),
+      asKwacha(Decimal.min(shareAmount, memberSavings)),
+    );
     const profitLabel = profit.lessThan(0) ? 'savings-group.loss' : 'savings-group.outputs.profit';
     const isOwing = payout.lessThan(0);
     return {
@@ -50,7 +51,11 @@ export const savingsGroupTool = defineTool({
         profit: asMoney(profit),
       },
       headline: isOwing
-        ? { label: createMessage('savings-group.owing'), value: asMoney(payout.negated()) }
+        ? {
+            label: createMessage('savings-group.owing'),
+            value: asMoney(payout.negated()),
+            isWarning: true,
+          }
         : undefined,
       highlights: [
         createHighlight(profitLabel, asMoney(profit.absoluteValue())),
@@ -60,14 +65,14 @@ export const savingsGroupTool = defineTool({
         ),
       ],
       sections: [
-        createSummedSection(
+        createDifferenceSection(
           [
             createMoneyLine('savings-group.outputs.shareAmount', shareAmount, shareWorking),
-            ...omitZeroLine(createDeductionLine('savings-group.loan', memberLoan)),
+            createMoneyLine('savings-group.loan', memberLoan),
           ],
           isOwing ? 'savings-group.owing' : 'savings-group.outputs.payout',
         ),
-        { lines: [createMoneyLine(profitLabel, profit, profitWorking)] },
+        { lines: [createMoneyLine(profitLabel, profit.absoluteValue(), profitWorking)] },
       ],
       notes: fundValue.lessThan(groupSavings) ? [createWarningNote('savings-group.lossNote')] : [],
       nextTool: payout.greaterThan(0)

@@ -2,7 +2,7 @@ import { MONTHS_PER_YEAR } from '../../formatting/dates';
 import { clampToZero, type Decimal, roundMoney } from '../../formatting/decimal';
 import { createMessage } from '../engine/message';
 import { asKwacha, asMonths } from '../engine/quantity';
-import type { BreakdownLine, CalculationResult, Chart } from '../engine/result';
+import type { BreakdownLine, Chart } from '../engine/result';
 import { createMoneyLine, describeProduct, omitZeroLine } from '../engine/result-builders';
 import { calculateGrowth, projectBalance } from './growth';
 
@@ -29,16 +29,6 @@ export function createDepositLines(plan: SavingsPlan): BreakdownLine[] {
       describeProduct(asKwacha(monthlyDeposit), asMonths(monthCount)),
     ),
   ].flatMap(omitZeroLine);
-}
-
-export function createSavingsShares(
-  deposits: Decimal,
-  interest: Decimal,
-): CalculationResult['shares'] {
-  return [
-    { label: createMessage('savings.deposits'), value: deposits },
-    { label: createMessage('terms.interest'), value: interest },
-  ];
 }
 
 /** Returns a column per year, or per month for a term of up to a year, ending at `finalBalance`. */

@@ -1,18 +1,12 @@
 import { formatDate } from '../../formatting/dates';
 import { type Decimal, HUNDRED, roundMoney } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
+import { applyRate, createWorkedDeduction } from '../common/worked-amount';
 import { createMessage, type Message } from '../engine/message';
 import { asKwacha, asPricePerHundred, asRate } from '../engine/quantity';
 import type { BreakdownLine, Note } from '../engine/result';
-import {
-  createDeductionLine,
-  createMoneyLine,
-  createWarningNote,
-  describeRateOnBase,
-} from '../engine/result-builders';
+import { createMoneyLine, createWarningNote } from '../engine/result-builders';
 
-/** Bills and bonds are priced on a 365-day year, leap years included. */
-export const DAYS_PER_YEAR = 365;
 export const PRICE_DECIMALS = 4;
 export const SECURITY_TABLE_IDS = [
   'withholding-tax-resident',
@@ -29,17 +23,18 @@ export interface InterestDeductions {
 }
 
 export function calculateDeductions(interest: Decimal, rates: RateReader): InterestDeductions {
-  const taxRate = rates.getFigure('withholding-tax-resident', 'government-securities');
-  const feeRate = rates.getFigure('handling-fee');
-  const tax = roundMoney(interest.times(taxRate));
-  const fee = roundMoney(interest.times(feeRate));
+  const tax = applyRate(
+    interest,
+    rates.getFigure('withholding-tax-resident', 'government-securities'),
+  );
+  const fee = applyRate(interest, rates.getFigure('handling-fee'));
   return {
-    tax,
-    fee,
-    netInterest: interest.minus(tax).minus(fee),
+    tax: tax.amount,
+    fee: fee.amount,
+    netInterest: interest.minus(tax.amount).minus(fee.amount),
     lines: [
-      createDeductionLine('securities.withholdingTax', tax, describeRateOnBase(interest, taxRate)),
-      createDeductionLine('securities.handlingFee', fee, describeRateOnBase(interest, feeRate)),
+      createWorkedDeduction('securities.withholdingTax', tax),
+      createWorkedDeduction('securities.handlingFee', fee),
     ],
   };
 }

@@ -1,8 +1,8 @@
-import { MONTHS_PER_YEAR } from '../../formatting/dates';
-import { HUNDRED, roundMoney } from '../../formatting/decimal';
+import { calculateSimpleInterest } from '../common/interest';
+import { createWorkedLine } from '../common/worked-amount';
 import { defineMoneyField, definePercentField, defineTermField } from '../engine/fields';
 import { createMessage } from '../engine/message';
-import { asKwacha, asMoney, asTypedRate } from '../engine/quantity';
+import { asMoney } from '../engine/quantity';
 import {
   createHighlight,
   createMoneyLine,
@@ -10,7 +10,6 @@ import {
   createSummedSection,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
-import { createSavingsShares } from './savings-plan';
 
 export const simpleInterestTool = defineTool({
   id: 'simple-interest',
@@ -23,24 +22,20 @@ export const simpleInterestTool = defineTool({
     defineTermField('monthCount', { required: true, isHalfWidth: true }),
   ],
   calculateResult({ principal, annualRate, monthCount }) {
-    const interest = roundMoney(
-      principal.times(annualRate).times(monthCount).dividedBy(HUNDRED.times(MONTHS_PER_YEAR)),
-    );
-    const total = asMoney(principal.plus(interest));
-    const working = createMessage('simple-interest.working', {
-      principal: asKwacha(principal),
-      rate: asTypedRate(annualRate),
-      monthCount,
-    });
+    const interest = calculateSimpleInterest(principal, annualRate, monthCount);
+    const total = asMoney(principal.plus(interest.amount));
     return {
-      outputs: { interest: asMoney(interest), total },
+      outputs: { interest: asMoney(interest.amount), total },
       highlights: [createHighlight('simple-interest.outputs.total', total)],
-      shares: createSavingsShares(principal, interest),
+      shares: [
+        { label: createMessage('savings.deposits'), value: principal },
+        { label: createMessage('terms.interest'), value: interest.amount },
+      ],
       sections: [
         createSummedSection(
           [
             createMoneyLine('savings.openingAmount', principal),
-            createMoneyLine('terms.interest', interest, working),
+            createWorkedLine('terms.interest', interest),
           ],
           'simple-interest.outputs.total',
         ),

@@ -1,6 +1,7 @@
-import { formatMonth } from '../../formatting/dates';
+import { DAYS_PER_YEAR, formatMonth } from '../../formatting/dates';
 import { type Decimal, HUNDRED } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
+import { createAnnualRateLine } from '../common/interest';
 import { defineEnumField, defineMoneyField, definePercentField } from '../engine/fields';
 import { createMessage } from '../engine/message';
 import {
@@ -25,7 +26,6 @@ import {
   calculateDeductions,
   createCostLine,
   createMinimumBidNotes,
-  DAYS_PER_YEAR,
   describeAuctionRate,
   PRICE_DECIMALS,
   SECURITY_TABLE_IDS,
@@ -85,9 +85,9 @@ export const treasuryBillsTool = defineTool({
     const cost = costLine.amount.value;
     const interest = faceValue.minus(cost);
     const { tax, fee, netInterest, lines } = calculateDeductions(interest, rates);
-    const netYield = cost.isZero()
+    const yieldLine = cost.isZero()
       ? undefined
-      : netInterest.times(PERCENT_DAYS_PER_YEAR).dividedBy(cost.times(dayCount));
+      : createAnnualRateLine('treasury-bills.chart.netYield', netInterest, cost, dayCount);
     const priceWorking = createMessage('treasury-bills.priceWorking', {
       rate: asTypedRate(yieldRate),
       dayCount,
@@ -111,13 +111,18 @@ export const treasuryBillsTool = defineTool({
         ),
       ],
       sections: [
-        { lines: [createLine('treasury-bills.outputs.price', price, priceWorking), costLine] },
+        {
+          title: createMessage('securities.costTitle'),
+          lines: [createLine('treasury-bills.outputs.price', price, priceWorking), costLine],
+        },
         createSummedSection(
           [createMoneyLine('terms.interest', interest, interestWorking), ...lines],
           'treasury-bills.outputs.netReturn',
+          'securities.returnTitle',
         ),
+        ...(yieldLine ? [{ lines: [yieldLine] }] : []),
       ],
-      chart: netYield && createYieldChart(yieldRate, netYield, rates),
+      chart: yieldLine && createYieldChart(yieldRate, yieldLine.amount.value, rates),
       notes: createMinimumBidNotes(faceValue, rates),
       nextTool: createNextTool('government-bonds', 'treasury-bills.nextTool', { faceValue }),
     };

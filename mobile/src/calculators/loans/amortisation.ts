@@ -1,11 +1,8 @@
 import { clampToZero, type Decimal, roundMoney, ZERO } from '../../formatting/decimal';
+import { calculateSimpleInterest, MONTHLY_RATE_DIVISOR } from '../common/interest';
+import type { WorkedAmount } from '../common/worked-amount';
 import { InputError } from '../engine/tool';
-import {
-  calculateInstalment,
-  MONTHLY_RATE_DIVISOR,
-  type PaymentPlan,
-  sumPayments,
-} from './annuity';
+import { calculateInstalment, type PaymentPlan, sumPayments } from './annuity';
 
 export const LOAN_METHODS = ['reducing', 'flat'] as const;
 
@@ -63,14 +60,18 @@ export function repayReducingBalance(
   return createLoan(principal, instalment, payments);
 }
 
-export function calculateFlatInterest({ principal, annualRate, monthCount }: LoanTerms): Decimal {
-  return roundMoney(principal.times(annualRate).times(monthCount).dividedBy(MONTHLY_RATE_DIVISOR));
+export function calculateFlatInterest({
+  principal,
+  annualRate,
+  monthCount,
+}: LoanTerms): WorkedAmount {
+  return calculateSimpleInterest(principal, annualRate, monthCount);
 }
 
 /** Spreads the principal and a fixed total of interest evenly over the term. */
 function repayFlatRate(terms: LoanTerms): Loan {
   const { principal, monthCount } = terms;
-  const totalInterest = calculateFlatInterest(terms);
+  const totalInterest = calculateFlatInterest(terms).amount;
   let owed = principal.plus(totalInterest);
   const instalment = roundMoney(owed.dividedBy(monthCount));
   const monthlyPrincipal = instalment.minus(roundMoney(totalInterest.dividedBy(monthCount)));

@@ -1,8 +1,5 @@
-import { MONTHS_PER_YEAR } from '../../formatting/dates';
 import { Decimal, roundMoney, ZERO } from '../../formatting/decimal';
-
-/** Dividing an annual rate in percent by this gives the monthly rate as a fraction. */
-export const MONTHLY_RATE_DIVISOR = new Decimal(MONTHS_PER_YEAR * 100);
+import { MONTHLY_RATE_DIVISOR } from '../common/interest';
 
 /** Returns (1 + monthly rate)^monthCount as a ratio, so that a recurring rate is never rounded. */
 function getGrowthRatio(

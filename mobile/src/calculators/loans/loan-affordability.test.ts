@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { runTool } from '../../../test-support/run-tool';
+import { presentTool, runTool } from '../../../test-support/run-tool';
 import { loanAffordabilityTool } from './loan-affordability';
 import { personalLoanTool } from './personal-loan';
 
@@ -55,4 +55,17 @@ test('round-trips with the personal loan tool', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('totals debts above the limit as a positive amount', () => {
+  const inputs = {
+    netIncome: '5000',
+    monthlyDebtPayment: '2300',
+    annualRate: '28',
+    monthCount: '12',
+  };
+  expect(presentTool(loanAffordabilityTool, inputs).sections[0].total).toMatchObject({
+    label: 'Over your limit',
+    value: 'K300.00',
+  });
 });

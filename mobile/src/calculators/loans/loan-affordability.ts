@@ -4,13 +4,13 @@ import { createMessage } from '../engine/message';
 import { asMoney, asTypedRate } from '../engine/quantity';
 import {
   createDeductionLine,
+  createDifferenceSection,
   createHighlight,
   createMoneyLine,
   createNextTool,
   createSummedSection,
   createWarningNote,
   describeRateOnBase,
-  omitZeroLine,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 import { calculatePresentValue, sumPayments } from './annuity';
@@ -37,13 +37,16 @@ export const loanAffordabilityTool = defineTool({
     const maxInstalment = clampToZero(budget.minus(monthlyDebtPayment));
     const maxLoan = calculatePresentValue(maxInstalment, annualRate, monthCount);
     const isOverBudget = monthlyDebtPayment.greaterThan(budget);
-    const budgetLines = [
-      createMoneyLine('loan-affordability.budget', budget, describeRateOnBase(netIncome, ratio)),
-      ...omitZeroLine(createDeductionLine('loan-affordability.debts', monthlyDebtPayment)),
-    ];
     const sections = [
-      createSummedSection(
-        budgetLines,
+      createDifferenceSection(
+        [
+          createMoneyLine(
+            'loan-affordability.budget',
+            budget,
+            describeRateOnBase(netIncome, ratio),
+          ),
+          createMoneyLine('loan-affordability.debts', monthlyDebtPayment),
+        ],
         isOverBudget ? 'loan-affordability.overBudget' : 'loan-affordability.outputs.maxInstalment',
       ),
     ];

@@ -43,3 +43,17 @@ test('names the offer whose fee is not below the principal', () => {
     Object.keys(runTool(loanComparisonTool, { ...OFFERS, upfrontFeeB: '20000' }).errors),
   ).toEqual(['upfrontFeeB']);
 });
+
+test('says when the offer with the lower quoted rate costs more', () => {
+  const inputs = {
+    principal: '20000',
+    annualRateA: '30',
+    monthCountA: '24',
+    annualRateB: '18',
+    monthCountB: '24',
+    methodB: 'flat',
+  };
+  expect(runTool(loanComparisonTool, inputs).notes).toEqual([
+    expect.stringContaining('Offer B quotes the lower rate'),
+  ]);
+});

@@ -7,7 +7,7 @@ import {
 } from '../engine/fields';
 import { createMessage } from '../engine/message';
 import { asMoney, asPercent } from '../engine/quantity';
-import type { Chart } from '../engine/result';
+import type { Chart, Note } from '../engine/result';
 import { createWarningNote } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 import {
@@ -24,6 +24,7 @@ type OfferName = 'A' | 'B';
 
 interface Offer {
   name: OfferName;
+  quotedRate: Decimal;
   loan: Loan;
   upfrontFee: Decimal;
   totalCost: Decimal;
@@ -35,7 +36,19 @@ function priceOffer(name: OfferName, terms: LoanTerms, upfrontFee: Decimal): Off
   const amountReceived = deductUpfrontFee(terms.principal, upfrontFee, `upfrontFee${name}`);
   const loan = calculateLoan(terms);
   const trueRate = findAnnualPercentageRate(loan, amountReceived).toDecimalPlaces(2);
-  return { name, loan, upfrontFee, trueRate, totalCost: loan.totalInterest.plus(upfrontFee) };
+  const totalCost = loan.totalInterest.plus(upfrontFee);
+  return { name, quotedRate: terms.annualRate, loan, upfrontFee, trueRate, totalCost };
+}
+
+/** Warns when the offer that costs more has the lower rate, true or quoted. */
+function createRateNotes(cheaper: Offer, dearer: Offer): Note[] {
+  const names = { cheaper: cheaper.name, dearer: dearer.name };
+  if (dearer.trueRate.lessThan(cheaper.trueRate)) {
+    return [createWarningNote('loan-comparison.rateDisagrees', names)];
+  }
+  return dearer.quotedRate.lessThan(cheaper.quotedRate)
+    ? [createWarningNote('loan-comparison.quotedRateDisagrees', names)]
+    : [];
 }
 
 function createOfferChart(offers: Offer[], cheaper: Offer): Chart {
@@ -86,10 +99,9 @@ export const loanComparisonTool = defineTool({
     const [offerA, offerB] = [getOffer('A'), getOffer('B')];
     const costDifference = offerA.totalCost.minus(offerB.totalCost);
     const [cheaper, dearer] = costDifference.greaterThan(0) ? [offerB, offerA] : [offerA, offerB];
-    const names = { cheaper: cheaper.name, dearer: dearer.name };
     const saving = asMoney(costDifference.absoluteValue());
     const isTie = costDifference.isZero();
-    const doesRateDisagree = !isTie && dearer.trueRate.lessThan(cheaper.trueRate);
+
     return {
       outputs: {
         costDifference: asMoney(costDifference),
@@ -99,7 +111,7 @@ export const loanComparisonTool = defineTool({
       headline: {
         value: saving,
         caption: createMessage(isTie ? 'loan-comparison.sameCost' : 'loan-comparison.costsLess', {
-          ...names,
+          cheaper: cheaper.name,
           saving,
         }),
       },
@@ -112,7 +124,7 @@ export const loanComparisonTool = defineTool({
           createMessage('loan-comparison.offer', { name }),
         ),
       ),
-      notes: doesRateDisagree ? [createWarningNote('loan-comparison.rateDisagrees', names)] : [],
+      notes: isTie ? [] : createRateNotes(cheaper, dearer),
     };
   },
 });

@@ -1,21 +1,12 @@
-import { HUNDRED, roundMoney } from '../../formatting/decimal';
+import { HUNDRED } from '../../formatting/decimal';
+import { createAnnualRateLine } from '../common/interest';
+import { applyRate, createWorkedLine } from '../common/worked-amount';
 import { defineIntField, defineMoneyField, definePercentField } from '../engine/fields';
 import { createMessage } from '../engine/message';
-import { asDays, asKwacha, asMoney, asNumber, asPercent, asTypedRate } from '../engine/quantity';
-import {
-  createHighlight,
-  createLine,
-  createMoneyLine,
-  createSummedSection,
-  describeProduct,
-  describeQuotient,
-  describeRateOnBase,
-  omitZeroLine,
-} from '../engine/result-builders';
+import { asDays, asMoney, asTypedRate } from '../engine/quantity';
+import { createHighlight, createMoneyLine, createSummedSection } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 import { deductUpfrontFee } from './amortisation';
-
-const DAYS_PER_YEAR = 365;
 
 export const microloanTool = defineTool({
   id: 'microloan',
@@ -54,26 +45,23 @@ export const microloanTool = defineTool({
     // The presets are on screen with every result, so their source is cited with it.
     rates.getRevision('microloan-presets');
     const amountReceived = deductUpfrontFee(principal, upfrontFee);
-    const rate = feeRate.dividedBy(HUNDRED);
-    const interest = roundMoney(principal.times(rate));
-    const totalCost = interest.plus(upfrontFee);
-    const annualPercentageRate = asPercent(
-      totalCost.times(HUNDRED).times(DAYS_PER_YEAR).dividedBy(amountReceived.times(dayCount)),
+    const interest = applyRate(principal, feeRate.dividedBy(HUNDRED));
+    const totalCost = interest.amount.plus(upfrontFee);
+    const rateLine = createAnnualRateLine(
+      'microloan.outputs.annualPercentageRate',
+      totalCost,
+      amountReceived,
+      dayCount,
     );
-    const rateWorking = describeQuotient(
-      describeProduct(
-        describeQuotient(asKwacha(totalCost), asKwacha(amountReceived)),
-        asNumber(DAYS_PER_YEAR),
-      ),
-      asDays(dayCount),
-    );
-    const repaymentLines = [
-      createMoneyLine('loan.borrowed', principal),
-      createMoneyLine('terms.interest', interest, describeRateOnBase(principal, rate)),
-    ];
+    const annualPercentageRate = rateLine.amount;
+
+    const interestLine = createWorkedLine('microloan.termFee', interest);
+    const repaymentLines = [createMoneyLine('loan.borrowed', principal), interestLine];
+    const costLines = [interestLine, createMoneyLine('fields.upfrontFee.label', upfrontFee)];
+
     return {
       outputs: {
-        totalRepayment: asMoney(principal.plus(interest)),
+        totalRepayment: asMoney(principal.plus(interest.amount)),
         totalCost: asMoney(totalCost),
         annualPercentageRate,
       },
@@ -83,12 +71,8 @@ export const microloanTool = defineTool({
       ],
       sections: [
         createSummedSection(repaymentLines, 'microloan.outputs.totalRepayment'),
-        {
-          lines: [
-            ...omitZeroLine(createMoneyLine('fields.upfrontFee.label', upfrontFee)),
-            createLine('microloan.outputs.annualPercentageRate', annualPercentageRate, rateWorking),
-          ],
-        },
+        ...(upfrontFee.isZero() ? [] : [createSummedSection(costLines, 'loan.totalCost')]),
+        { lines: [rateLine] },
       ],
     };
   },

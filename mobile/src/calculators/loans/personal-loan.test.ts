@@ -1,4 +1,4 @@
-import { runTool } from '../../../test-support/run-tool';
+import { presentTool, runTool } from '../../../test-support/run-tool';
 import { personalLoanTool } from './personal-loan';
 
 test.each([
@@ -83,4 +83,14 @@ test('refuses a fee that is not below the principal', () => {
       upfrontFee: '500',
     }).errors,
   ).toEqual({ upfrontFee: 'Fees must be less than the amount borrowed' });
+});
+
+test('shows how a flat-rate instalment is worked out', () => {
+  const inputs = { principal: '1200', annualRate: '12', monthCount: '12', method: 'flat' };
+  const { lines } = presentTool(personalLoanTool, inputs).sections[1];
+  expect(lines.map(({ working, value }) => `${working} = ${value}`)).toEqual([
+    'K1,200 × 12% × 12 months ÷ 12 = K144.00',
+    'K1,200 + K144 = K1,344.00',
+    'K1,344 ÷ 12 months = K112.00',
+  ]);
 });

@@ -1,12 +1,20 @@
+import { createWorkedLine } from '../common/worked-amount';
 import {
   defineEnumField,
   defineMoneyField,
   definePercentField,
   defineTermField,
 } from '../engine/fields';
-import { asMoney, asPercent, asTypedRate } from '../engine/quantity';
-import type { Note } from '../engine/result';
-import { createHighlight, createInfoNote, createNextTool } from '../engine/result-builders';
+import { createMessage } from '../engine/message';
+import { asKwacha, asMoney, asMonths, asPercent, asTypedRate } from '../engine/quantity';
+import type { BreakdownSection, Note } from '../engine/result';
+import {
+  createHighlight,
+  createInfoNote,
+  createMoneyLine,
+  createNextTool,
+  describeQuotient,
+} from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 import {
   calculateFlatInterest,
@@ -30,7 +38,7 @@ function createOtherMethodNotes(terms: LoanTerms, loan: Loan): Note[] {
   const isFlat = terms.method === 'flat';
   const otherInterest = isFlat
     ? calculateLoan({ ...terms, method: 'reducing' }).totalInterest
-    : calculateFlatInterest(terms);
+    : calculateFlatInterest(terms).amount;
   if (otherInterest.equals(loan.totalInterest)) {
     return [];
   }
@@ -38,6 +46,25 @@ function createOtherMethodNotes(terms: LoanTerms, loan: Loan): Note[] {
   return [
     createInfoNote(key, { rate: asTypedRate(terms.annualRate), interest: asMoney(otherInterest) }),
   ];
+}
+
+function createFlatInstalmentSection(terms: LoanTerms, loan: Loan): BreakdownSection {
+  const instalmentWorking = describeQuotient(
+    asKwacha(loan.totalRepayment),
+    asMonths(terms.monthCount),
+  );
+  const totalWorking = createMessage('working.sum', {
+    left: asKwacha(terms.principal),
+    right: asKwacha(loan.totalInterest),
+  });
+  return {
+    title: createMessage('personal-loan.flatTitle'),
+    lines: [
+      createWorkedLine('loan.totalInterest', calculateFlatInterest(terms)),
+      createMoneyLine('loan.totalRepayment', loan.totalRepayment, totalWorking),
+      createMoneyLine('personal-loan.outputs.instalment', loan.instalment, instalmentWorking),
+    ],
+  };
 }
 
 export const personalLoanTool = defineTool({
@@ -72,7 +99,9 @@ export const personalLoanTool = defineTool({
       ],
       sections: [
         createCostSection(loan, principal, upfrontFee),
-        createFirstPaymentSection(inputs, loan),
+        inputs.method === 'flat'
+          ? createFlatInstalmentSection(inputs, loan)
+          : createFirstPaymentSection(inputs, loan),
       ],
       chart: createRepaymentChart(loan),
       schedule: createLoanSchedule(loan),

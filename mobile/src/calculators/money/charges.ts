@@ -1,11 +1,9 @@
-import { type Decimal, roundMoney, ZERO } from '../../formatting/decimal';
-import type { ToolTextKey } from '../../i18n';
+import { type Decimal, roundMoney } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
 import { findScaleRow, type Scale, type ScaleRow } from '../../rate-pack/revisions';
+import { NO_AMOUNT, type WorkedAmount } from '../common/worked-amount';
 import { createMessage, type Message } from '../engine/message';
 import { asKwacha } from '../engine/quantity';
-import type { BreakdownLine } from '../engine/result';
-import { createMoneyLine } from '../engine/result-builders';
 import { InputError } from '../engine/tool';
 
 export const PROVIDERS = ['airtel', 'mtn', 'zamtel'] as const;
@@ -19,12 +17,6 @@ export const MOBILE_MONEY_TABLE_IDS = [
 
 export type Provider = (typeof PROVIDERS)[number];
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
-
-/** A fixed charge, and the range of amounts that it applies to. */
-export interface Charge {
-  amount: Decimal;
-  working?: Message;
-}
 
 export function getProviderName(provider: Provider): Message {
   return createMessage(`providers.${provider}`);
@@ -50,13 +42,13 @@ function describeRange({ from, to }: ScaleRow): Message {
 }
 
 /** Returns undefined for an amount outside the grid. */
-export function findCharge(grid: Scale, amount: Decimal): Charge | undefined {
+export function findCharge(grid: Scale, amount: Decimal): WorkedAmount | undefined {
   const row = findScaleRow(grid, amount);
   return row && { amount: roundMoney(row.figure), working: describeRange(row) };
 }
 
 /** Throws an `InputError` for `fieldKey` if `amount` is outside the grid. */
-export function getCharge(grid: Scale, amount: Decimal, fieldKey: string): Charge {
+export function getCharge(grid: Scale, amount: Decimal, fieldKey: string): WorkedAmount {
   const charge = findCharge(grid, amount);
   if (!charge) {
     throw new InputError(fieldKey, 'charges.aboveLimit');
@@ -70,12 +62,8 @@ export function getLevy(
   amount: Decimal,
   fieldKey: string,
   rates: RateReader,
-): Charge {
+): WorkedAmount {
   return type === 'withdraw'
-    ? { amount: ZERO }
+    ? NO_AMOUNT
     : getCharge(rates.getScale('mobile-money-levy'), amount, fieldKey);
-}
-
-export function createChargeLine(label: ToolTextKey, { amount, working }: Charge): BreakdownLine {
-  return createMoneyLine(label, amount, working);
 }

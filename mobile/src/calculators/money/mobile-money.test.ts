@@ -64,3 +64,8 @@ test('adds the levy to a typed fee', () => {
       .outputs.totalCharges,
   ).toBe('6.40');
 });
+
+test('says that the fee is unknown before an amount is typed', () => {
+  const { errors } = runTool(mobileMoneyTool, { transactionType: 'other-network' });
+  expect(errors.operatorFee).toContain('We do not have this fee for Airtel Money');
+});

@@ -1,4 +1,6 @@
+import { createWorkedLine } from '../common/worked-amount';
 import { defineEnumField, defineMoneyField } from '../engine/fields';
+import { createMessage } from '../engine/message';
 import { asMoney } from '../engine/quantity';
 import {
   createHighlight,
@@ -8,9 +10,8 @@ import {
   createSummedSection,
   omitZeroLine,
 } from '../engine/result-builders';
-import { defineTool, InputError } from '../engine/tool';
+import { defineTool } from '../engine/tool';
 import {
-  createChargeLine,
   findFeeGrid,
   getCharge,
   getLevy,
@@ -29,7 +30,7 @@ export const mobileMoneyTool = defineTool({
     defineEnumField('provider', PROVIDERS),
     defineEnumField('transactionType', TRANSACTION_TYPES),
     defineMoneyField('amount', { required: true }),
-    defineMoneyField('operatorFee'),
+    defineMoneyField('operatorFee', { required: true }),
   ],
   visibility: {
     operatorFee: ({ provider, transactionType }, { rates }) =>
@@ -37,12 +38,14 @@ export const mobileMoneyTool = defineTool({
       transactionType !== undefined &&
       !findFeeGrid(provider, transactionType, rates),
   },
-  calculateResult({ provider, transactionType, amount, operatorFee }, { rates, isProvided }) {
+  requiredMessages: {
+    operatorFee: ({ provider = 'airtel' }) =>
+      createMessage('mobile-money.feeUnknown', { provider: getProviderName(provider) }),
+  },
+
+  calculateResult({ provider, transactionType, amount, operatorFee }, { rates }) {
     const grid = findFeeGrid(provider, transactionType, rates);
     const providerName = getProviderName(provider);
-    if (!grid && !isProvided('operatorFee')) {
-      throw new InputError('operatorFee', 'mobile-money.feeUnknown', { provider: providerName });
-    }
     const fee = grid ? getCharge(grid, amount, 'amount') : { amount: operatorFee };
     const levy = getLevy(transactionType, amount, 'amount', rates);
     const totalCharges = fee.amount.plus(levy.amount);
@@ -53,8 +56,8 @@ export const mobileMoneyTool = defineTool({
       : 'mobile-money.outputs.receivedAmount';
     const lines = [
       createMoneyLine(receivedLabel, amount),
-      createChargeLine('charges.fee', fee),
-      ...omitZeroLine(createChargeLine('charges.levy', levy)),
+      createWorkedLine('charges.fee', fee),
+      ...omitZeroLine(createWorkedLine('charges.levy', levy)),
     ];
     return {
       outputs: {

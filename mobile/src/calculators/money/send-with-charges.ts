@@ -1,3 +1,4 @@
+import { createWorkedLine } from '../common/worked-amount';
 import { defineEnumField, defineMoneyField } from '../engine/fields';
 import { asMoney } from '../engine/quantity';
 import {
@@ -7,7 +8,7 @@ import {
   createSummedSection,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
-import { createChargeLine, getCharge, getLevy, MOBILE_MONEY_TABLE_IDS, PROVIDERS } from './charges';
+import { getCharge, getLevy, MOBILE_MONEY_TABLE_IDS, PROVIDERS } from './charges';
 
 export const sendWithChargesTool = defineTool({
   id: 'send-with-charges',
@@ -27,12 +28,12 @@ export const sendWithChargesTool = defineTool({
     const totalCost = asMoney(sendAmount.plus(fee.amount).plus(levy.amount));
     const receiverLines = [
       createMoneyLine('send-with-charges.cash', cashAmount),
-      createChargeLine('send-with-charges.outputs.withdrawalFee', withdrawalFee),
+      createWorkedLine('send-with-charges.outputs.withdrawalFee', withdrawalFee),
     ];
     const senderLines = [
       createMoneyLine('send-with-charges.outputs.sendAmount', sendAmount),
-      createChargeLine('charges.fee', fee),
-      createChargeLine('charges.levy', levy),
+      createWorkedLine('charges.fee', fee),
+      createWorkedLine('charges.levy', levy),
     ];
     return {
       outputs: {

@@ -1,25 +1,17 @@
-import { type Decimal, roundMoney, ZERO } from '../../formatting/decimal';
-import type { ToolTextKey } from '../../i18n';
+import { type Decimal, roundMoney } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
-import type { Message } from '../engine/message';
+import type { WorkedAmount } from '../common/worked-amount';
 import { asDays, asKwacha, asMonths, asNumber, asRate, type Quantity } from '../engine/quantity';
-import type { BreakdownLine } from '../engine/result';
-import { createMoneyLine, describeProduct, describeQuotient } from '../engine/result-builders';
+import { describeProduct, describeQuotient } from '../engine/result-builders';
 
-/** An amount due under the Employment Code Act, rounded, with its arithmetic. */
-export interface Entitlement {
-  amount: Decimal;
-  working?: Message;
-}
-
-export const NO_ENTITLEMENT: Entitlement = { amount: ZERO };
+// Amounts due under the Employment Code Act.
 
 /** Returns `monthlyPay × multiplier ÷ divisor`. */
 export function prorateMonthlyPay(
   monthlyPay: Decimal,
   multiplier: Quantity,
   divisor: Decimal,
-): Entitlement {
+): WorkedAmount {
   return {
     amount: roundMoney(monthlyPay.times(multiplier.value).dividedBy(divisor)),
     working: describeQuotient(describeProduct(asKwacha(monthlyPay), multiplier), asNumber(divisor)),
@@ -30,7 +22,7 @@ export function calculateLeavePay(
   fullPay: Decimal,
   dayCount: Decimal,
   rates: RateReader,
-): Entitlement {
+): WorkedAmount {
   return prorateMonthlyPay(
     fullPay,
     asDays(dayCount),
@@ -43,7 +35,7 @@ export function calculateGratuity(
   basicPay: Decimal,
   monthCount: number,
   rate: Decimal,
-): Entitlement {
+): WorkedAmount {
   return {
     amount: roundMoney(basicPay.times(monthCount).times(rate)),
     working: describeProduct(
@@ -51,11 +43,4 @@ export function calculateGratuity(
       asRate(rate),
     ),
   };
-}
-
-export function createEntitlementLine(
-  label: ToolTextKey,
-  { amount, working }: Entitlement,
-): BreakdownLine {
-  return createMoneyLine(label, amount, working);
 }

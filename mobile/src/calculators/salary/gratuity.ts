@@ -1,11 +1,12 @@
 import { HUNDRED } from '../../formatting/decimal';
+import { createWorkedLine } from '../common/worked-amount';
 import { defineMoneyField, definePercentField, defineTermField } from '../engine/fields';
 import { createMessage } from '../engine/message';
 import { asMoney, asMonths, asRate } from '../engine/quantity';
 import type { Note } from '../engine/result';
 import { createInfoNote, createNextTool, createWarningNote } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
-import { calculateGratuity, createEntitlementLine } from './entitlements';
+import { calculateGratuity } from './entitlements';
 
 export const gratuityTool = defineTool({
   id: 'gratuity',
@@ -38,7 +39,7 @@ export const gratuityTool = defineTool({
     return {
       outputs: { gratuity: asMoney(gratuity.amount) },
       headline: { caption: createMessage('gratuity.taxFree') },
-      sections: [{ lines: [createEntitlementLine('gratuity.outputs.gratuity', gratuity)] }],
+      sections: [{ lines: [createWorkedLine('gratuity.outputs.gratuity', gratuity)] }],
       notes: [...notes, createInfoNote('gratuity.exemptWorkers')],
       nextTool: createNextTool('terminal-benefits', 'gratuity.nextTool', {
         reason: 'contract-end',

@@ -1,4 +1,5 @@
 import { clampToZero } from '../../formatting/decimal';
+import { createWorkedLine } from '../common/worked-amount';
 import { defineMoneyField, defineNumberField } from '../engine/fields';
 import { asDays, asMoney, asMonths } from '../engine/quantity';
 import type { BreakdownSection, Note } from '../engine/result';
@@ -10,7 +11,7 @@ import {
   describeProduct,
 } from '../engine/result-builders';
 import { defineTool, InputError } from '../engine/tool';
-import { calculateLeavePay, createEntitlementLine } from './entitlements';
+import { calculateLeavePay } from './entitlements';
 
 export const leaveDaysTool = defineTool({
   id: 'leave-days',
@@ -65,7 +66,7 @@ export const leaveDaysTool = defineTool({
     ];
     const notes: Note[] = [];
     if (isProvided('fullPay')) {
-      sections.push({ lines: [createEntitlementLine('leave-days.outputs.leavePay', leavePay)] });
+      sections.push({ lines: [createWorkedLine('leave-days.outputs.leavePay', leavePay)] });
       notes.push(createInfoNote('leave-days.taxed'));
     }
     if (remainingDays.lessThan(0)) {

@@ -21,7 +21,10 @@ export const napsaTool = defineTool({
     return {
       ...createContributionResult(employee, calculateNapsa(grossPay, 'employer', rates)),
       notes: isCapped ? [createInfoNote('napsa.capped', { ceiling: asKwacha(employee.base) })] : [],
-      nextTool: createNextTool('paye', 'payslip.nextPaye', { grossPay }),
+      nextTool: createNextTool('paye', 'payslip.nextPaye', {
+        grossPay,
+        ...(context.isProvided('payDate') && { payDate }),
+      }),
     };
   },
 });

@@ -1,4 +1,5 @@
 import { type Decimal, roundMoney } from '../../formatting/decimal';
+import { createWorkedLine, type WorkedAmount } from '../common/worked-amount';
 import { defineEnumField, defineMoneyField, defineNumberField } from '../engine/fields';
 import { createMessage } from '../engine/message';
 import { asKwacha, asMoney, asNumber } from '../engine/quantity';
@@ -11,7 +12,6 @@ import {
   omitZeroLine,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
-import { createEntitlementLine, type Entitlement } from './entitlements';
 import { calculatePayslip, PAYSLIP_TABLE_IDS } from './payslip';
 import { createExtraPaySection } from './payslip-breakdown';
 
@@ -38,7 +38,7 @@ export const overtimeTool = defineTool({
   calculateResult({ basicPay, overtimeHours, holidayHours, workerType }, { rates }) {
     const monthlyHours = rates.getFigure('employment-code', `${workerType}-monthly-hours`);
     const hourlyWorking = describeQuotient(asKwacha(basicPay), asNumber(monthlyHours));
-    function calculatePay(hours: Decimal, kind: 'overtime' | 'holiday'): Entitlement {
+    function calculatePay(hours: Decimal, kind: 'overtime' | 'holiday'): WorkedAmount {
       const multiplier = rates.getFigure('employment-code', `${kind}-multiplier`);
       const hoursText = createMessage('overtime.hours', { hours: asNumber(hours) });
       return {
@@ -59,8 +59,8 @@ export const overtimeTool = defineTool({
       rates,
     );
     const lines = [
-      createEntitlementLine('overtime.outputs.overtimePay', overtimePay),
-      ...omitZeroLine(createEntitlementLine('overtime.outputs.holidayPay', holidayPay)),
+      createWorkedLine('overtime.outputs.overtimePay', overtimePay),
+      ...omitZeroLine(createWorkedLine('overtime.outputs.holidayPay', holidayPay)),
     ];
     return {
       outputs: {

@@ -39,7 +39,7 @@ export const payRiseTool = defineTool({
         createHighlight('pay-rise.after', asMoney(after.takeHomePay)),
       ],
       sections: [createExtraPaySection(before, after)],
-      notes: isBonus ? [createInfoNote('pay-rise.bonusNote')] : [],
+      notes: [createInfoNote(isBonus ? 'pay-rise.bonusNote' : 'payslip.noAllowances')],
       nextTool: createNextTool('paye', 'pay-rise.nextTool', {
         grossPay: newGrossPay,
         basicPay: newBasicPay,

@@ -40,7 +40,7 @@ function createOverviewSection(payslip: Payslip, takeHomePay: Decimal): Breakdow
       createLine(
         'paye.effectiveRate',
         asPercent(effectiveRate),
-        describeQuotient(asKwacha(paye.tax), asKwacha(grossPay)),
+        grossPay.isZero() ? undefined : describeQuotient(asKwacha(paye.tax), asKwacha(grossPay)),
       ),
       createLine('paye.marginalRate', asRate(getMarginalTaxRate(payslip))),
       createYearlyLine('paye.yearlyGrossPay', grossPay),

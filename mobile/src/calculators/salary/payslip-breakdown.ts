@@ -1,7 +1,12 @@
 import { type Decimal, ZERO } from '../../formatting/decimal';
 import type { ToolTextKey } from '../../i18n';
 import { createBandLines } from '../common/bands';
-import { createMessage, type Message } from '../engine/message';
+import {
+  createWorkedDeduction,
+  createWorkedLine,
+  type WorkedAmount,
+} from '../common/worked-amount';
+import { createMessage } from '../engine/message';
 import { asKwacha, asMoney, type Quantity } from '../engine/quantity';
 import type { BreakdownLine, BreakdownSection, CalculationResult } from '../engine/result';
 import {
@@ -14,24 +19,22 @@ import {
 } from '../engine/result-builders';
 import type { Contribution, Payslip } from './payslip';
 
-export function describeContribution({ base, rate }: Contribution): Message {
-  return describeRateOnBase(base, rate);
+export function toWorkedAmount({ base, rate, amount }: Contribution): WorkedAmount {
+  return { amount, working: describeRateOnBase(base, rate) };
 }
 
 export function createContributionLine(
   label: ToolTextKey,
   contribution: Contribution,
 ): BreakdownLine {
-  return createMoneyLine(label, contribution.amount, describeContribution(contribution));
+  return createWorkedLine(label, toWorkedAmount(contribution));
 }
 
 function createContributionDeduction(
   label: ToolTextKey,
   contribution: Contribution,
 ): BreakdownLine[] {
-  return omitZeroLine(
-    createDeductionLine(label, contribution.amount, describeContribution(contribution)),
-  );
+  return omitZeroLine(createWorkedDeduction(label, toWorkedAmount(contribution)));
 }
 
 export function getDeductionOutputs({ paye, napsa, nhima }: Payslip): Record<string, Quantity> {

@@ -58,8 +58,17 @@ export function explainNapsa(
   rates: RateReader,
 ): Note[] {
   const uncapped = calculateContribution(grossPay, napsa.rate).amount;
-  if (stated.greaterThan(napsa.amount) && stated.lessThanOrEqualTo(uncapped.plus(TOLERANCE))) {
-    return [createInfoNote('payslip-check.causes.newerCeiling', { ceiling: asKwacha(napsa.base) })];
+  const isAboveCeiling =
+    stated.greaterThan(napsa.amount) && stated.lessThanOrEqualTo(uncapped.plus(TOLERANCE));
+  if (isAboveCeiling) {
+    // Only the pack's latest ceiling can have a successor that the pack lacks.
+    const isLatestCeiling = rates.getTable('napsa-ceiling').asOf <= rates.date;
+    const values = { ceiling: asKwacha(napsa.base) };
+    return [
+      isLatestCeiling
+        ? createInfoNote('payslip-check.causes.newerCeiling', values)
+        : createWarningNote('payslip-check.causes.aboveCeiling', values),
+    ];
   }
   const causes = [
     ...listEarlierReaders('napsa-ceiling', rates).map((earlier) => {

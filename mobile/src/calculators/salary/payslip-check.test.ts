@@ -52,3 +52,26 @@ test.each([
     expect.stringContaining(expected),
   );
 });
+
+test('does not suggest a newer ceiling for a year whose successor is in the pack', () => {
+  const inputs = { ...CORRECT_PAYSLIP, payDate: '2025-06-30', statedPaye: '16126' };
+  expect(runTool(payslipCheckTool, inputs).notes).toEqual([
+    expect.stringContaining('K34,164 that applied on this pay date'),
+  ]);
+});
+
+test('shows each mismatch as a positive amount, then the lines that match', () => {
+  const { sections } = presentTool(payslipCheckTool, { ...CORRECT_PAYSLIP, statedNhima: '250' });
+  expect(sections.slice(0, 2)).toMatchObject([
+    { title: 'NHIMA', total: { label: 'Too little deducted', value: 'K50.00' } },
+    { title: 'These lines match', lines: [{ label: 'PAYE' }, { label: 'NAPSA' }] },
+  ]);
+});
+
+test.each([
+  ['300', false],
+  ['500', true],
+])('for a stated NHIMA of %s, sets isWarning to %s', (statedNhima, expected) => {
+  const { headline } = presentTool(payslipCheckTool, { ...CORRECT_PAYSLIP, statedNhima });
+  expect(headline.isWarning).toBe(expected);
+});

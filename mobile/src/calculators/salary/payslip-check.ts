@@ -1,36 +1,49 @@
 import type { Decimal } from '../../formatting/decimal';
 import type { ToolTextKey } from '../../i18n';
+import type { RateReader } from '../../rate-pack/rate-reader';
+import { createWorkedLine, type WorkedAmount } from '../common/worked-amount';
 import { defineDateField, defineMoneyField } from '../engine/fields';
-import { createMessage, type Message } from '../engine/message';
+import { createMessage } from '../engine/message';
 import { asMoney, asNumber } from '../engine/quantity';
-import type { BreakdownSection } from '../engine/result';
+import type { BreakdownSection, Note } from '../engine/result';
 import {
-  createDeductionLine,
+  createDifferenceSection,
   createMoneyLine,
   createNextTool,
-  createSummedSection,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
-import { assertBasicWithinGross, calculatePayslip, PAYSLIP_TABLE_IDS } from './payslip';
-import { createPayeSection, describeContribution } from './payslip-breakdown';
+import {
+  assertBasicWithinGross,
+  calculatePayslip,
+  type Payslip,
+  PAYSLIP_TABLE_IDS,
+} from './payslip';
+import { createPayeSection, toWorkedAmount } from './payslip-breakdown';
 import { explainNapsa, explainNhima, explainPaye, isMismatch, TOLERANCE } from './payslip-causes';
 
-function createComparisonSection(
-  title: ToolTextKey,
-  stated: Decimal,
-  expected: Decimal,
-  working?: Message,
-): BreakdownSection {
-  const lines = [
-    createMoneyLine('payslip-check.stated', stated),
-    createDeductionLine('payslip-check.expected', expected, working),
-  ];
-  const verdict = stated.greaterThan(expected) ? 'payslip-check.tooHigh' : 'payslip-check.tooLow';
-  return createSummedSection(
-    lines,
-    isMismatch(stated, expected) ? verdict : 'payslip-check.matches',
-    title,
+/** One deduction of the payslip, beside the amount that is due. */
+interface Check {
+  label: ToolTextKey;
+  stated: Decimal;
+  expected: WorkedAmount;
+  explain: (stated: Decimal, payslip: Payslip, rates: RateReader) => Note[];
+}
+
+function createMismatchSection({ label, stated, expected }: Check): BreakdownSection {
+  return createDifferenceSection(
+    [
+      createMoneyLine('payslip-check.stated', stated),
+      createWorkedLine('payslip-check.expected', expected),
+    ],
+    stated.greaterThan(expected.amount) ? 'payslip-check.tooHigh' : 'payslip-check.tooLow',
+    label,
   );
+}
+
+function createMatchSections(matches: Check[]): BreakdownSection[] {
+  const lines = matches.map(({ label, expected }) => createWorkedLine(label, expected));
+  const title = createMessage('payslip-check.matches', { count: lines.length });
+  return lines.length === 0 ? [] : [{ title, lines }];
 }
 
 export const payslipCheckTool = defineTool({
@@ -51,12 +64,27 @@ export const payslipCheckTool = defineTool({
     const rates = context.rates.withDate(payDate);
     const payslip = calculatePayslip({ grossPay, basicPay, includeContributions: true }, rates);
     const { paye, napsa, nhima } = payslip;
-    const checks = [
-      { stated: statedPaye, expected: paye.tax, explain: explainPaye },
-      { stated: statedNapsa, expected: napsa.amount, explain: explainNapsa },
-      { stated: statedNhima, expected: nhima.amount, explain: explainNhima },
+    const checks: Check[] = [
+      {
+        label: 'terms.paye',
+        stated: statedPaye,
+        expected: { amount: paye.tax },
+        explain: explainPaye,
+      },
+      {
+        label: 'terms.napsa',
+        stated: statedNapsa,
+        expected: toWorkedAmount(napsa),
+        explain: explainNapsa,
+      },
+      {
+        label: 'terms.nhima',
+        stated: statedNhima,
+        expected: toWorkedAmount(nhima),
+        explain: explainNhima,
+      },
     ];
-    const mismatches = checks.filter(({ stated, expected }) => isMismatch(stated, expected));
+    const mismatches = checks.filter(({ stated, expected }) => isMismatch(stated, expected.amount));
     const count = mismatches.length;
     return {
       outputs: {
@@ -72,21 +100,11 @@ export const payslipCheckTool = defineTool({
             ? createMessage('payslip-check.allMatch')
             : createMessage('payslip-check.mismatches', { count }),
         caption: createMessage('payslip-check.tolerance', { tolerance: asMoney(TOLERANCE) }),
+        isWarning: count > 0,
       },
       sections: [
-        createComparisonSection('terms.paye', statedPaye, paye.tax),
-        createComparisonSection(
-          'terms.napsa',
-          statedNapsa,
-          napsa.amount,
-          describeContribution(napsa),
-        ),
-        createComparisonSection(
-          'terms.nhima',
-          statedNhima,
-          nhima.amount,
-          describeContribution(nhima),
-        ),
+        ...mismatches.map(createMismatchSection),
+        ...createMatchSections(checks.filter((check) => !mismatches.includes(check))),
         createPayeSection(payslip),
       ],
       notes: mismatches.flatMap(({ stated, explain }) => explain(stated, payslip, rates)),

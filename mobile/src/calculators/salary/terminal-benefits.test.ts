@@ -1,4 +1,4 @@
-import { runTool } from '../../../test-support/run-tool';
+import { presentTool, runTool } from '../../../test-support/run-tool';
 import { terminalBenefitsTool } from './terminal-benefits';
 
 test.each([
@@ -84,4 +84,22 @@ test('refuses more leave days than days of service', () => {
   expect(
     runTool(terminalBenefitsTool, { ...SERVICE, endDate: '2024-01-10', leaveDays: '11' }).errors,
   ).toEqual({ leaveDays: 'Cannot be more than the 10 days worked' });
+});
+
+describe('for five years of service without allowances', () => {
+  const inputs = { basicPay: '6000', startDate: '2022-01-01', endDate: '2026-12-31' };
+
+  test('asks for allowances instead of repeating the severance as the figure on full pay', () => {
+    expect(runTool(terminalBenefitsTool, inputs).notes).toContainEqual(
+      expect.stringContaining('enter any allowances'),
+    );
+  });
+
+  test('has no severance line at the end of a contract', () => {
+    const [{ lines }] = presentTool(terminalBenefitsTool, {
+      ...inputs,
+      reason: 'contract-end',
+    }).sections;
+    expect(lines.map(({ label }) => label)).toEqual(['Gratuity']);
+  });
 });

@@ -1,6 +1,7 @@
 import { countCompletedMonths, countDaysBetween, MONTHS_PER_YEAR } from '../../formatting/dates';
 import { type Decimal, roundMoney, sumDecimals } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
+import { createWorkedLine, NO_AMOUNT, type WorkedAmount } from '../common/worked-amount';
 import {
   defineBoolField,
   defineDateField,
@@ -19,14 +20,7 @@ import {
   omitZeroLine,
 } from '../engine/result-builders';
 import { defineTool, InputError } from '../engine/tool';
-import {
-  calculateGratuity,
-  calculateLeavePay,
-  createEntitlementLine,
-  type Entitlement,
-  NO_ENTITLEMENT,
-  prorateMonthlyPay,
-} from './entitlements';
+import { calculateGratuity, calculateLeavePay, prorateMonthlyPay } from './entitlements';
 
 const REASONS = ['redundancy', 'medical', 'death', 'contract-end', 'resignation'] as const;
 
@@ -37,9 +31,9 @@ function calculateSeverance(
   monthlyPay: Decimal,
   monthCount: number,
   rates: RateReader,
-): Entitlement {
+): WorkedAmount {
   if (reason === 'contract-end' || reason === 'resignation') {
-    return NO_ENTITLEMENT;
+    return NO_AMOUNT;
   }
   const monthsOfPay = rates.getFigure('employment-code', `${reason}-months`);
   const payPerYear = describeProduct(asKwacha(monthlyPay), asNumber(monthsOfPay));
@@ -64,7 +58,7 @@ function calculateSeverance(
 
 function createReasonNotes(
   reason: Reason,
-  fullPay: Decimal,
+  { fullPay, allowances }: Record<'fullPay' | 'allowances', Decimal>,
   monthCount: number,
   rates: RateReader,
 ): Note[] {
@@ -74,7 +68,9 @@ function createReasonNotes(
     case 'redundancy': {
       const amount = asMoney(calculateSeverance(reason, fullPay, monthCount, rates).amount);
       return [
-        createInfoNote('terminal-benefits.onFullPay', { amount }),
+        allowances.isZero()
+          ? createInfoNote('terminal-benefits.noAllowances')
+          : createInfoNote('terminal-benefits.onFullPay', { amount }),
         ...partYearNotes,
         createInfoNote('terminal-benefits.excludedStaff'),
       ];
@@ -130,7 +126,7 @@ export const terminalBenefitsTool = defineTool({
     const severance = calculateSeverance(reason, basicPay, monthCount, rates);
     const gratuity = hasGratuity
       ? calculateGratuity(basicPay, monthCount, rates.getFigure('gratuity-rate'))
-      : NO_ENTITLEMENT;
+      : NO_AMOUNT;
     const leavePay = calculateLeavePay(fullPay, leaveDays, rates);
     const noticePay = prorateMonthlyPay(
       fullPay,
@@ -138,10 +134,12 @@ export const terminalBenefitsTool = defineTool({
       rates.getFigure('employment-code', 'notice-pay-divisor'),
     );
     const lines = [
-      createEntitlementLine('terminal-benefits.outputs.severance', severance),
-      ...omitZeroLine(createEntitlementLine('terminal-benefits.outputs.gratuity', gratuity)),
-      ...omitZeroLine(createEntitlementLine('terminal-benefits.outputs.leavePay', leavePay)),
-      ...omitZeroLine(createEntitlementLine('terminal-benefits.outputs.noticePay', noticePay)),
+      ...(severance.working
+        ? [createWorkedLine('terminal-benefits.outputs.severance', severance)]
+        : []),
+      ...omitZeroLine(createWorkedLine('terminal-benefits.outputs.gratuity', gratuity)),
+      ...omitZeroLine(createWorkedLine('terminal-benefits.outputs.leavePay', leavePay)),
+      ...omitZeroLine(createWorkedLine('terminal-benefits.outputs.noticePay', noticePay)),
     ];
     return {
       outputs: {
@@ -152,10 +150,11 @@ export const terminalBenefitsTool = defineTool({
         noticePay: asMoney(noticePay.amount),
       },
       headline: { caption: createMessage('terminal-benefits.service', { count: monthCount }) },
-      sections: [createSummedSection(lines, 'terminal-benefits.outputs.total')],
+      sections:
+        lines.length === 0 ? [] : [createSummedSection(lines, 'terminal-benefits.outputs.total')],
       notes: [
-        createInfoNote('terminal-benefits.taxedParts'),
-        ...createReasonNotes(reason, fullPay, monthCount, rates),
+        ...(lines.length === 0 ? [] : [createInfoNote('terminal-benefits.taxedParts')]),
+        ...createReasonNotes(reason, { fullPay, allowances }, monthCount, rates),
         ...(hasGratuity ? [createInfoNote('gratuity.exemptWorkers')] : []),
       ],
     };

@@ -15,3 +15,8 @@ test('charges income tax when it is above the minimum tax', () => {
       .outputs.taxPayable,
   ).toBe('350000.00');
 });
+
+test('gives a result on a date before the first Turnover Tax limit', () => {
+  const { outputs } = runTool(companyIncomeTaxTool, { profit: '100000' }, { today: '2025-12-31' });
+  expect(outputs.taxPayable).toBe('30000.00');
+});

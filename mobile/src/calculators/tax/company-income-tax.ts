@@ -1,4 +1,5 @@
-import { roundMoney } from '../../formatting/decimal';
+import { type Decimal, roundMoney } from '../../formatting/decimal';
+import type { RateReader } from '../../rate-pack/rate-reader';
 import { TABLE_CATALOG } from '../../rate-pack/table-catalog';
 import { defineEnumField, defineMoneyField } from '../engine/fields';
 import { createMessage } from '../engine/message';
@@ -11,6 +12,12 @@ import {
   describeRateOnBase,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
+
+/** The limit only selects a note, so a date on which the pack has none is not an error. */
+function findTurnoverTaxLimit(rates: RateReader): Decimal | undefined {
+  const hasLimit = rates.listRevisions('turnover-tax-limit').length > 0;
+  return hasLimit ? rates.withoutRecording().getFigure('turnover-tax-limit') : undefined;
+}
 
 export const companyIncomeTaxTool = defineTool({
   id: 'company-income-tax',
@@ -25,7 +32,7 @@ export const companyIncomeTaxTool = defineTool({
   calculateResult({ sector, profit, turnover }, { rates, isProvided }) {
     const rate = rates.getFigure('company-income-tax', sector);
     const minimumRate = rates.getFigure('minimum-alternative-tax');
-    const limit = rates.withoutRecording().getFigure('turnover-tax-limit');
+    const limit = findTurnoverTaxLimit(rates);
     const incomeTax = roundMoney(profit.times(rate));
     const minimumTax = roundMoney(turnover.times(minimumRate));
     const isMinimumDue = minimumTax.greaterThan(incomeTax);
@@ -48,7 +55,7 @@ export const companyIncomeTaxTool = defineTool({
     } else {
       notes.push(createInfoNote('company-income-tax.noTurnover', { rate: asRate(minimumRate) }));
     }
-    const mayPayTurnoverTax = turnover.lessThanOrEqualTo(limit);
+    const mayPayTurnoverTax = limit !== undefined && turnover.lessThanOrEqualTo(limit);
     if (mayPayTurnoverTax) {
       notes.push(createInfoNote('company-income-tax.turnoverTax', { limit: asKwacha(limit) }));
     }

@@ -1,4 +1,4 @@
-import { runTool } from '../../../test-support/run-tool';
+import { presentTool, runTool } from '../../../test-support/run-tool';
 import { presumptiveTaxTool } from './presumptive-tax';
 
 test('calculates the reference example', () => {
@@ -25,5 +25,11 @@ test.each([
 test('says that income tax applies from 50 seats', () => {
   expect(runTool(presumptiveTaxTool, { seatCount: '50' }).errors.seatCount).toMatch(
     'income tax applies',
+  );
+});
+
+test('names the seat band that applies', () => {
+  expect(presentTool(presumptiveTaxTool, { seatCount: '18' }).headline.caption).toBe(
+    'For vehicles of 18 to 21 seats',
   );
 });

@@ -1,8 +1,8 @@
 import { MONTHS_PER_YEAR } from '../../formatting/dates';
 import { roundMoney } from '../../formatting/decimal';
-import { findScaleRow } from '../../rate-pack/revisions';
+import { findScaleRow, type ScaleRow } from '../../rate-pack/revisions';
 import { defineIntField } from '../engine/fields';
-import { createMessage } from '../engine/message';
+import { createMessage, type Message } from '../engine/message';
 import { asKwacha, asMoney, asNumber } from '../engine/quantity';
 import {
   createHighlight,
@@ -11,6 +11,15 @@ import {
   describeQuotient,
 } from '../engine/result-builders';
 import { defineTool, InputError } from '../engine/tool';
+
+function describeSeatBand({ from, to }: ScaleRow): Message | undefined {
+  return to === null
+    ? undefined
+    : createMessage('presumptive-tax.seatBand', {
+        first: asNumber(from.floor().plus(1)),
+        last: asNumber(to),
+      });
+}
 
 export const presumptiveTaxTool = defineTool({
   id: 'presumptive-tax',
@@ -49,6 +58,7 @@ export const presumptiveTaxTool = defineTool({
     ];
     return {
       outputs: { annualTax: asMoney(annualTax), monthlyTax: asMoney(monthlyTax) },
+      headline: { caption: describeSeatBand(row) },
       highlights: [createHighlight('presumptive-tax.outputs.monthlyTax', asMoney(monthlyTax))],
       sections: [{ lines }],
     };

@@ -1,14 +1,12 @@
-import { roundMoney } from '../../formatting/decimal';
 import { TABLE_CATALOG } from '../../rate-pack/table-catalog';
+import { applyRate, createWorkedDeduction } from '../common/worked-amount';
 import { defineEnumField, defineMoneyField } from '../engine/fields';
 import { asMoney } from '../engine/quantity';
 import {
-  createDeductionLine,
   createHighlight,
   createInfoNote,
   createMoneyLine,
   createSummedSection,
-  describeRateOnBase,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 
@@ -23,14 +21,14 @@ export const propertyTransferTaxTool = defineTool({
   ],
   calculateResult({ assetType, assetValue }, { rates }) {
     const rate = rates.getFigure('property-transfer-tax', assetType);
-    const tax = roundMoney(assetValue.times(rate));
-    const netProceeds = asMoney(assetValue.minus(tax));
+    const tax = applyRate(assetValue, rate);
+    const netProceeds = asMoney(assetValue.minus(tax.amount));
     const lines = [
       createMoneyLine('property-transfer-tax.fields.assetValue.label', assetValue),
-      createDeductionLine('terms.tax', tax, describeRateOnBase(assetValue, rate)),
+      createWorkedDeduction('terms.tax', tax),
     ];
     return {
-      outputs: { tax: asMoney(tax), netProceeds },
+      outputs: { tax: asMoney(tax.amount), netProceeds },
       highlights: [createHighlight('property-transfer-tax.outputs.netProceeds', netProceeds)],
       sections: [createSummedSection(lines, 'property-transfer-tax.outputs.netProceeds')],
       notes: [createInfoNote('property-transfer-tax.familyTransfer')],

@@ -23,3 +23,15 @@ test('shows a negative amount as a refund, with the due date', () => {
     caption: 'Return due by 18 Jan 2027',
   });
 });
+
+test('totals a refund as a positive amount, from the VAT on purchases', () => {
+  const [{ lines, total }] = presentTool(vatReturnTool, {
+    sales: '11600',
+    purchases: '23200',
+  }).sections;
+  expect([...lines, total].map(({ label, value }) => [label, value])).toEqual([
+    ['VAT on purchases', 'K3,200.00'],
+    ['VAT on sales', '−K1,600.00'],
+    ['Refund due to you', 'K1,600.00'],
+  ]);
+});

@@ -5,18 +5,14 @@ import {
   formatMonth,
   setDayOfMonth,
 } from '../../formatting/dates';
-import type { Decimal } from '../../formatting/decimal';
-import { addTax, describeExtractedNet, extractTax } from '../common/added-tax';
+import { addTax, describeTax, extractTax } from '../common/added-tax';
 import { defineDateField, defineEnumField, defineMoneyField } from '../engine/fields';
-import { createMessage, type Message } from '../engine/message';
-import { asKwacha, asMoney, asRate } from '../engine/quantity';
+import { createMessage } from '../engine/message';
+import { asMoney, asRate } from '../engine/quantity';
 import {
-  createDeductionLine,
+  createDifferenceSection,
   createInfoNote,
   createMoneyLine,
-  createSummedSection,
-  describeDifference,
-  describeRateOnBase,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
 
@@ -36,20 +32,23 @@ export const vatReturnTool = defineTool({
     const rate = rates.withDate(periodDate).getFigure('vat');
     const isInclusive = mode === 'inclusive';
     const splitAmount = isInclusive ? extractTax : addTax;
-    const describeVat = (amount: Decimal): Message =>
-      isInclusive
-        ? describeDifference(asKwacha(amount), describeExtractedNet(amount, rate))
-        : describeRateOnBase(amount, rate);
-    const outputVat = splitAmount(sales, rate).tax;
-    const inputVat = splitAmount(purchases, rate).tax;
+    const salesVat = splitAmount(sales, rate);
+    const purchasesVat = splitAmount(purchases, rate);
+    const [outputVat, inputVat] = [salesVat.tax, purchasesVat.tax];
     const vatPayable = outputVat.minus(inputVat);
     const isRefund = vatPayable.lessThan(0);
     const dueDay = rates.getFigure('due-days', 'vat').toNumber();
     const dueDate = setDayOfMonth(addMonthsToDate(periodDate, 1), dueDay);
-    const lines = [
-      createMoneyLine('vat-return.outputs.outputVat', outputVat, describeVat(sales)),
-      createDeductionLine('vat-return.outputs.inputVat', inputVat, describeVat(purchases)),
-    ];
+    const outputLine = createMoneyLine(
+      'vat-return.outputs.outputVat',
+      outputVat,
+      describeTax(salesVat, rate, isInclusive),
+    );
+    const inputLine = createMoneyLine(
+      'vat-return.outputs.inputVat',
+      inputVat,
+      describeTax(purchasesVat, rate, isInclusive),
+    );
     const title = createMessage('vat-return.period', {
       month: formatMonth(periodDate),
       rate: asRate(rate),
@@ -66,8 +65,8 @@ export const vatReturnTool = defineTool({
         caption: createMessage('vat-return.dueDate', { date: formatDate(dueDate) }),
       },
       sections: [
-        createSummedSection(
-          lines,
+        createDifferenceSection(
+          [outputLine, inputLine],
           isRefund ? 'vat-return.refundTotal' : 'vat-return.outputs.vatPayable',
           title,
         ),

@@ -1,38 +1,29 @@
-import { type Decimal, roundMoney, sumDecimals, ZERO } from '../../formatting/decimal';
+import { type Decimal, roundMoney, sumDecimals } from '../../formatting/decimal';
 import type { RateReader } from '../../rate-pack/rate-reader';
 import type { Scale } from '../../rate-pack/revisions';
-import { createMessage, type Message } from '../engine/message';
+import { applyRate, NO_AMOUNT, type WorkedAmount } from '../common/worked-amount';
+import { createMessage } from '../engine/message';
 import { asKwacha, asNumber, asRate } from '../engine/quantity';
-import { describeRateOnBase } from '../engine/result-builders';
 import { BODY_TYPES, getSizeRow, hasFixedDuty, type Vehicle } from './vehicle';
 
-interface Charge {
-  amount: Decimal;
-  working?: Message;
-}
-
 interface Duties {
-  customsDuty: Charge;
-  exciseDuty: Charge;
+  customsDuty: WorkedAmount;
+  exciseDuty: WorkedAmount;
   /** The value of the vehicle that VAT is charged on, before duty and excise. */
   valueForVat: Decimal;
 }
 
 export interface ImportTaxes extends Duties {
-  vat: Charge;
-  carbonTax: Charge;
-  surtax: Charge;
-  fees: Charge;
+  vat: WorkedAmount;
+  carbonTax: WorkedAmount;
+  surtax: WorkedAmount;
+  fees: WorkedAmount;
   total: Decimal;
 }
 
 function getFigureForSize(scale: Scale, vehicle: Vehicle): Decimal {
   const { sizeField } = BODY_TYPES[vehicle.bodyType];
   return getSizeRow(scale, sizeField, vehicle[sizeField]).figure;
-}
-
-function createPercentageCharge(base: Decimal, rate: Decimal): Charge {
-  return { amount: roundMoney(base.times(rate)), working: describeRateOnBase(base, rate) };
 }
 
 function getFixedDuties(vehicle: Vehicle, rates: RateReader): Duties {
@@ -50,7 +41,7 @@ function getFixedDuties(vehicle: Vehicle, rates: RateReader): Duties {
   };
 }
 
-function applyMinimumDuty(duty: Charge, rates: RateReader): Charge {
+function applyMinimumDuty(duty: WorkedAmount, rates: RateReader): WorkedAmount {
   if (rates.withoutRecording().getFigure('new-car-minimum-duty').lessThanOrEqualTo(duty.amount)) {
     return duty;
   }
@@ -66,16 +57,19 @@ function calculatePercentageDuties(vehicle: Vehicle, cif: Decimal, rates: RateRe
   const exciseKey = dutyKey === 'car' && powertrain === 'hybrid' ? 'hybrid-car' : dutyKey;
   const dutyRate = getFigureForSize(rates.getScale('new-vehicle-duty', dutyKey), vehicle);
   const exciseRate = getFigureForSize(rates.getScale('new-vehicle-excise', exciseKey), vehicle);
-  const percentageDuty = createPercentageCharge(cif, dutyRate);
+  const percentageDuty = applyRate(cif, dutyRate);
   const customsDuty = dutyKey === 'car' ? applyMinimumDuty(percentageDuty, rates) : percentageDuty;
   return {
     customsDuty,
-    exciseDuty: createPercentageCharge(cif.plus(customsDuty.amount), exciseRate),
+    exciseDuty: applyRate(cif.plus(customsDuty.amount), exciseRate),
     valueForVat: cif,
   };
 }
 
-function calculateVat({ valueForVat, customsDuty, exciseDuty }: Duties, rate: Decimal): Charge {
+function calculateVat(
+  { valueForVat, customsDuty, exciseDuty }: Duties,
+  rate: Decimal,
+): WorkedAmount {
   const base = valueForVat.plus(customsDuty.amount).plus(exciseDuty.amount);
   return {
     amount: roundMoney(base.times(rate)),
@@ -86,7 +80,7 @@ function calculateVat({ valueForVat, customsDuty, exciseDuty }: Duties, rate: De
   };
 }
 
-function getCarbonTax({ powertrain, engineCapacity }: Vehicle, rates: RateReader): Charge {
+function getCarbonTax({ powertrain, engineCapacity }: Vehicle, rates: RateReader): WorkedAmount {
   const isElectric = powertrain === 'electric';
   const scale = rates.getScale('carbon-tax', isElectric ? 'electric' : 'engine');
   const capacity = asNumber(engineCapacity);
@@ -98,10 +92,10 @@ function getCarbonTax({ powertrain, engineCapacity }: Vehicle, rates: RateReader
   };
 }
 
-function getSurtax({ vehicleAge }: Vehicle, rates: RateReader): Charge {
+function getSurtax({ vehicleAge }: Vehicle, rates: RateReader): WorkedAmount {
   const surtaxAge = rates.getFigure('vehicle-thresholds', 'surtax-age');
   if (surtaxAge.greaterThan(vehicleAge)) {
-    return { amount: ZERO };
+    return NO_AMOUNT;
   }
   return {
     amount: roundMoney(rates.getFigure('vehicle-surtax')),

@@ -1,4 +1,4 @@
-import { runTool } from '../../../test-support/run-tool';
+import { presentTool, runTool } from '../../../test-support/run-tool';
 import { tripFuelCostTool } from './trip-fuel-cost';
 
 const TRIP = { distance: '360', consumption: '8.5' };
@@ -39,5 +39,13 @@ test('notes the toll class only when there are tolls', () => {
 test('refuses a trip with no people', () => {
   expect(runTool(tripFuelCostTool, { ...TRIP, passengerCount: '0' }).errors).toEqual({
     passengerCount: 'Must be at least 1',
+  });
+});
+
+test('does not multiply rounded litres in the working of the fuel cost', () => {
+  const { sections } = presentTool(tripFuelCostTool, { distance: '123', consumption: '8.35' });
+  expect(sections[1].lines[0]).toMatchObject({
+    working: '123 km × 8.35 ÷ 100 × K34.63',
+    value: 'K355.67',
   });
 });

@@ -34,7 +34,6 @@ export const tripFuelCostTool = defineTool({
     defineNumberField('consumption', {
       required: true,
       unit: 'litresPer100Km',
-      isPositive: true,
       max: 200,
     }),
     defineBoolField('isReturnTrip', false),
@@ -59,7 +58,11 @@ export const tripFuelCostTool = defineTool({
       distance: asNumber(distance),
       consumption: asNumber(consumption),
     });
-    const fuelWorking = describeProduct(asLitres(litres), asPrice(price));
+    // Litres are shown to two decimals, so more decimals would not reproduce `fuelCost`.
+    const fuelWorking = describeProduct(
+      litres.decimalPlaces() > 2 ? litresWorking : asLitres(litres),
+      asPrice(price),
+    );
     const tollWorking = describeProduct(asNumber(tollCount), asKwacha(toll));
     const perPersonLine = createMoneyLine(
       'trip-fuel-cost.outputs.costPerPerson',

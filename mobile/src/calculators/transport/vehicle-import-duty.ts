@@ -1,5 +1,6 @@
 import { formatDate } from '../../formatting/dates';
 import { roundMoney } from '../../formatting/decimal';
+import { createWorkedLine } from '../common/worked-amount';
 import {
   defineEnumField,
   defineIntField,
@@ -27,11 +28,14 @@ const CHARGE_KEYS = ['customsDuty', 'exciseDuty', 'vat', 'carbonTax', 'surtax', 
 
 function createTaxSection(taxes: ImportTaxes): BreakdownSection {
   const lines = CHARGE_KEYS.flatMap((key) => {
-    const { amount, working } = taxes[key];
-    const line = createMoneyLine(`vehicle-import-duty.outputs.${key}`, amount, working);
-    return working ? [line] : omitZeroLine(line);
+    const line = createWorkedLine(`vehicle-import-duty.outputs.${key}`, taxes[key]);
+    return line.working ? [line] : omitZeroLine(line);
   });
-  return createSummedSection(lines, 'vehicle-import-duty.outputs.totalTaxes');
+  return createSummedSection(
+    lines,
+    'vehicle-import-duty.outputs.totalTaxes',
+    'vehicle-import-duty.taxesTitle',
+  );
 }
 
 export const vehicleImportDutyTool = defineTool({
@@ -54,8 +58,8 @@ export const vehicleImportDutyTool = defineTool({
     'exchange-rates',
   ],
   inputSchema: [
-    defineMoneyField('cifValue', { required: true, unit: 'foreignCurrency' }),
     defineEnumField('currency', ['ZMW', 'USD', 'JPY', 'GBP', 'EUR', 'ZAR', 'CNY']),
+    defineMoneyField('cifValue', { required: true, unit: 'foreignCurrency' }),
     defineNumberField('exchangeRate', {
       required: true,
       unit: 'exchangeRate',
@@ -157,7 +161,11 @@ export const vehicleImportDutyTool = defineTool({
       ],
       sections: [
         createTaxSection(taxes),
-        createSummedSection(costLines, 'vehicle-import-duty.outputs.landedCost'),
+        createSummedSection(
+          costLines,
+          'vehicle-import-duty.outputs.landedCost',
+          'vehicle-import-duty.costTitle',
+        ),
       ],
       notes: [
         ...createExchangeRateNotes(exchangeRate, reference?.rate),
