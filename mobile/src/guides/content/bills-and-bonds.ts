@@ -38,13 +38,14 @@ These are the yearly coupon rates:
 {{table bond-coupons}}
 
 A bond's price is not always its face value. When the coupon is higher than the auction's yield you
-pay more, and when it is lower you pay less. K10,000 of the 3-year bond costs
+pay more, and when it is lower you pay less. When the two are equal, you pay the face value.
+At the latest auction's rates, K10,000 of the 3-year bond costs
 {{result cost ${BOND}}} and earns {{result netReturn ${BOND}}} over its life, after tax and fees.
 
 ## What comes off
 
 Withholding Tax takes {{figure withholding-tax-resident government-securities}} of the interest, and
-a handling fee takes {{figure handling-fee}} of it.
+a handling fee is reported to take {{figure handling-fee}} of it.
 
 > Compare the yield after tax with inflation, which was {{indicator inflation}} in
 > {{period inflation}}. Only the part above inflation makes you better off.

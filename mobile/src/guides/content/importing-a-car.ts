@@ -29,7 +29,8 @@ different scale applies from {{figure vehicle-thresholds older-age}} years.
 > Finding a cheaper used car does not lower the duty. Two cars in the same row of the schedule pay
 > the same, whatever they cost.
 
-Newer vehicles and electric ones are taxed on a percentage of CIF instead.
+Newer vehicles and electric ones are taxed on percentages of CIF instead. Ngwee's percentages are not
+confirmed, so check them with ZRA before you buy.
 
 ## What else is charged
 

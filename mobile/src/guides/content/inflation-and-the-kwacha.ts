@@ -51,6 +51,6 @@ follow it. It was {{indicator policy-rate}} on {{period policy-rate}}.
 ## The law behind the figures
 
 No law fixes these figures. They are measurements, published by the Zambia Statistics Agency and the
-Bank of Zambia. Ngwee shows amounts from before 2013 in today's kwacha.
+Bank of Zambia. The kwacha lost three zeros in 2013, so type older amounts without them.
 `,
 };

@@ -61,9 +61,14 @@ place of notice are reported to be exempt too.
 The Employment Code Act No. 3 of 2019 covers medical discharge in section 38, notice in section 53,
 severance and redundancy in sections 54 and 55, and gratuity in section 73.
 
-Section 55 says "pay", not "basic pay", and the Act has no rule for part of a year, so employers'
-figures can differ. Casual, temporary, probationary and long-term contract staff are left out of
-section 54's severance, but not out of section 55. Statutory Instrument 48 of 2020 leaves
-expatriates, farm and domestic workers and some managers out of the gratuity rule.
+Your employer's figure can differ for two reasons: section 55 does not say whether "pay" includes
+allowances, and the Act is silent on a part year.
+
+Not everyone is covered:
+
+- Section 54 gives no severance to casual or temporary staff, or to those on probation or a
+  long-term contract. Section 55, on redundancy, does not leave them out.
+- Under Statutory Instrument 48 of 2020, the legal gratuity is not owed to farm workers, domestic
+  workers, expatriates or some managers.
 `,
 };

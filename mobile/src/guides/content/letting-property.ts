@@ -47,7 +47,7 @@ The **seller** pays Property Transfer Tax, on the whole value and not only the g
 On a plot sold for K450,000 the tax is {{result tax ${SALE}}}, which leaves
 {{result netProceeds ${SALE}}}.
 
-> A transfer to your spouse or child is taxed on the price they actually pay.
+> Passing it to your spouse or child? Only what they actually pay you is taxed.
 
 ## The law behind the figures
 

@@ -20,9 +20,9 @@ cover. Your employer adds a share to each.
 You pay {{figure napsa-rates employee}} of your **gross pay** to the National Pension Scheme
 Authority, and your employer pays {{figure napsa-rates employer}} on top.
 
-Only pay up to a ceiling counts. The ceiling has been {{figure napsa-ceiling}} a month since
-{{date napsa-ceiling}}, so everyone who earns more than that pays the same amount. It has gone up
-each January in recent years, which is why a high earner's January payslip can look different.
+Only pay up to a ceiling counts, so everyone who earns more pays the same amount. The latest ceiling
+that Ngwee has is {{figure napsa-ceiling}} a month, set from {{date napsa-ceiling}}. It has gone up
+each January in recent years, so a high earner's payslip may already use a newer one.
 
 ## NHIMA: your health cover
 

@@ -56,8 +56,8 @@ you the working.
 
 ## The law behind the figures
 
-PAYE is charged under the Income Tax Act, and the bands above apply from {{date paye}}. Bonuses,
-overtime, allowances and leave pay are taxed as pay in the month you receive them. Section 3 of the
-Employment Code Act No. 3 of 2019 says what counts as basic pay.
+PAYE is charged under the Income Tax Act, and the bands above apply from {{date paye}}. A bonus, leave
+pay or overtime joins that month's salary and is taxed with it. Section 3 of the Employment Code Act
+No. 3 of 2019 says what counts as basic pay.
 `,
 };

@@ -24,7 +24,8 @@ are the yearly bands. For one month, divide the limits by twelve.
 
 It is due by the {{due turnover-tax}} of the next month.
 
-> Turnover Tax is due even in a month when you make a loss. Put it aside as the money comes in.
+> Turnover Tax looks only at sales, so you can owe it in a month when you make a loss. Put it aside
+> as the money comes in.
 
 ## A worked example
 
@@ -53,8 +54,8 @@ its seats. Bigger buses pay income tax.
 ## The law behind the figures
 
 The Turnover Tax bands and the presumptive amounts come from the Income Tax Amendment Act 17 of
-2025, and the minimum tax from Act 10 of 2025. ZRA's leaflet taxes only the turnover above the first
-band in its example, as Ngwee does, though a note in the same leaflet says otherwise. Ask ZRA if
-your assessment differs.
+2025, and the minimum tax from Act 10 of 2025. Ngwee leaves the first band of turnover
+untaxed, which follows the worked example in ZRA's leaflet. A note in that leaflet can be read the
+other way, so ask ZRA if your assessment differs.
 `,
 };

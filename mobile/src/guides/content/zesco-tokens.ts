@@ -51,7 +51,7 @@ Anything that makes heat uses the most. A 2,000-watt heater that runs for 2 hour
 ## The law behind the figures
 
 ZESCO's tariffs are approved by the Energy Regulation Board. The ones above date from
-{{date electricity-residential}}. Businesses and social services have their own steps. Excise and
-VAT go to ZRA.
+{{date electricity-residential}} and are the latest that Ngwee has. Businesses and social services
+have their own steps. Excise and VAT go to ZRA.
 `,
 };
