@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getCenter } from './support/touch-screen';
 
 const TOOLTIP = /^K[\d.]+ · \d+ \w+ \d{4}$/;
 
@@ -13,7 +14,8 @@ test.beforeEach(({ app }) => app.launch({ route: { name: 'Fuel' } }));
 test('a horizontal drag shows the price under the finger until it lifts', async ({ app, page }) => {
   const chart = page.getByRole('slider');
   const initialTop = await getTop(chart);
-  await app.touch.swipe(chart, { x: -165, y: 12 }, { keepsContact: true });
+  const start = await getCenter(chart);
+  await app.touch.drag(start, { x: 1, y: start.y + 12 }, { keepsContact: true });
   await expect(app.getByText('K29.98 · 1 Jan 2024')).toBeVisible();
   expect(await getTop(chart)).toBe(initialTop);
   await app.touch.release();

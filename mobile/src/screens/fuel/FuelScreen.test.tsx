@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test-support/render-app';
 
+jest.useFakeTimers();
+
 function renderFuel(fuelType: string) {
   return renderApp({ route: { name: 'Fuel', params: { fuelType } } });
 }
