@@ -1,11 +1,13 @@
 import gzip
+import itertools
 import json
 
 import brotli
 import pytest
 from flask import Flask
 
-from ngwee.feed import build_cached_response, clear_feed_cache, init_feed_cache
+from ngwee.audiences import add_response_headers
+from ngwee.feed import build_cached_response, clear_feed_cache, init_feed_cache, serialize_json
 from tests.packs import build_pack, publish_test_pack
 
 PACK_PATH = "/rate-pack/latest"
@@ -83,15 +85,66 @@ def test_browser_on_another_origin_can_revalidate(client, published_pack):
     assert headers["Access-Control-Expose-Headers"] == "ETag"
 
 
-def test_body_is_loaded_once_until_the_cache_is_cleared():
+@pytest.fixture
+def caching_app():
+    """An application whose cache does not expire. /count serves how often its body was loaded."""
     app = Flask(__name__)
     app.config["FEED_CACHE_SECONDS"] = 3600
     init_feed_cache(app)
-    load_body = iter([b"1", b"2"]).__next__
+    app.after_request(add_response_headers)
+    load_counts = itertools.count(1)
 
-    with app.test_request_context():
-        bodies = [build_cached_response("key", load_body).data for _ in range(2)]
+    @app.get("/count")
+    def get_count():
+        return build_cached_response("count", lambda: serialize_json(next(load_counts)))
+
+    return app
+
+
+def test_body_is_loaded_once_until_the_cache_is_cleared(caching_app):
+    client = caching_app.test_client()
+
+    counts = [client.get(path).json for path in ("/count", "/count", "/count?unused=1")]
+    with caching_app.app_context():
         clear_feed_cache()
-        bodies.append(build_cached_response("key", load_body).data)
 
-    assert bodies == [b"1", b"1", b"2"]
+    assert [*counts, client.get("/count").json] == [1, 1, 1, 2]
+
+
+@pytest.mark.parametrize("headers", [{}, {"Accept-Encoding": "gzip"}, {"If-None-Match": "*"}])
+def test_cached_reply_equals_the_reply_of_the_view(caching_app, headers):
+    client = caching_app.test_client()
+
+    first, second = (client.get("/count", headers=headers) for _ in range(2))
+
+    assert (second.status, second.data) == (first.status, first.data)
+    assert dict(second.headers) == dict(first.headers)
+
+
+def test_cached_reply_runs_no_request_hook(caching_app):
+    hook_calls = []
+    caching_app.before_request(lambda: hook_calls.append(1))
+    client = caching_app.test_client()
+
+    for _ in range(3):
+        client.get("/count")
+
+    assert len(hook_calls) == 1
+
+
+def test_cache_answers_only_get_requests(caching_app):
+    client = caching_app.test_client()
+    client.get("/count")
+
+    assert client.post("/count").status_code == 405
+
+
+def test_body_that_was_loading_while_the_cache_was_cleared_is_not_kept(caching_app):
+    def load_old_body():
+        clear_feed_cache()
+        return b"1"
+
+    with caching_app.test_request_context():
+        build_cached_response("key", load_old_body)
+
+        assert build_cached_response("key", lambda: b"2").data == b"2"
