@@ -60,6 +60,11 @@ def test_order_of_day_and_month_comes_from_the_other_rows(other_date, expected_d
     assert f"{expected_day},USD,22.0000" in format_rates(batch)
 
 
+def test_binary_noise_does_not_change_the_rounding():
+    content = build_plain_csv("2026-09-18,USD,19.229049999999997")
+    assert format_rates(parse_file(content)) == EXPECTED_RATES
+
+
 def test_plain_layout_is_read_from_a_workbook():
     rows = [["date", "currency", "zmw_per_unit"], [date(2026, 9, 18), "USD", 19.2291]]
     assert format_rates(parse_file(build_workbook(rows))) == EXPECTED_RATES

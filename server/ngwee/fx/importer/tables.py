@@ -97,8 +97,4 @@ def _normalize_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[Row]:
 
 
 def _format_cell(value: object) -> str:
-    if value is None:
-        return ""
-    if isinstance(value, float):
-        return f"{value:.15g}"  # A spreadsheet's precision; further digits are binary noise.
-    return unicodedata.normalize("NFKC", str(value)).strip()
+    return "" if value is None else unicodedata.normalize("NFKC", str(value)).strip()
