@@ -1,22 +1,6 @@
 import { presentTool, runTool } from '../../../test-support/run-tool';
 import { loanComparisonTool } from './loan-comparison';
 
-test('calculates the reference example', () => {
-  const inputs = {
-    principal: '20000',
-    annualRateA: '30',
-    monthCountA: '24',
-    annualRateB: '18',
-    monthCountB: '24',
-    methodB: 'flat',
-  };
-  expect(runTool(loanComparisonTool, inputs).outputs).toMatchObject({
-    costDifference: '-361.86',
-    totalCostA: '6838.14',
-    totalCostB: '7200.00',
-  });
-});
-
 const OFFERS = {
   principal: '20000',
   annualRateA: '30',
@@ -25,6 +9,14 @@ const OFFERS = {
   monthCountB: '24',
   methodB: 'flat',
 };
+
+test('calculates the reference example', () => {
+  expect(runTool(loanComparisonTool, OFFERS).outputs).toMatchObject({
+    costDifference: '-361.86',
+    totalCostA: '6838.14',
+    totalCostB: '7200.00',
+  });
+});
 
 test('names the cheaper offer', () => {
   expect(presentTool(loanComparisonTool, OFFERS).headline.caption).toBe(
@@ -45,15 +37,7 @@ test('names the offer whose fee is not below the principal', () => {
 });
 
 test('says when the offer with the lower quoted rate costs more', () => {
-  const inputs = {
-    principal: '20000',
-    annualRateA: '30',
-    monthCountA: '24',
-    annualRateB: '18',
-    monthCountB: '24',
-    methodB: 'flat',
-  };
-  expect(runTool(loanComparisonTool, inputs).notes).toEqual([
+  expect(runTool(loanComparisonTool, OFFERS).notes).toEqual([
     expect.stringContaining('Offer B quotes the lower rate'),
   ]);
 });

@@ -1,4 +1,6 @@
 import { runTool } from '../../../test-support/run-tool';
+import { BUNDLED_PACK } from '../../rate-pack/bundled-pack';
+import { PROVIDERS } from './charges';
 import { mobileMoneyTool } from './mobile-money';
 
 test.each([
@@ -68,4 +70,14 @@ test('adds the levy to a typed fee', () => {
 test('says that the fee is unknown before an amount is typed', () => {
   const { errors } = runTool(mobileMoneyTool, { transactionType: 'other-network' });
   expect(errors.operatorFee).toContain('We do not have this fee for Airtel Money');
+});
+
+test.each(PROVIDERS)('charges each %s fee at both edges of its row', (provider) => {
+  const { rows } = BUNDLED_PACK.tables[`mobile-money-${provider}`];
+  const fees = rows.map(({ key, from, to }) =>
+    [`${from}.01`, `${to}`].map(
+      (amount) => runTool(mobileMoneyTool, { provider, transactionType: key, amount }).outputs.fee,
+    ),
+  );
+  expect(fees).toEqual(rows.map(({ fixed }) => [fixed.toFixed(2), fixed.toFixed(2)]));
 });
