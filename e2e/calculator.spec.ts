@@ -1,5 +1,6 @@
 import { SAMPLE_INPUTS } from '../mobile/test-support/sample-inputs';
 import { openCalculator } from './support/calculator';
+import { getButton, getTextbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const KEYBOARD_OPTIONS = { hasKeyboard: true, insets: { top: 24, bottom: 48 } };
@@ -9,7 +10,7 @@ test('editing a grouped amount in the middle keeps the cursor and the thousands'
   page,
 }) => {
   await openCalculator(app, 'vat', { amount: '40000' });
-  const amount = page.getByRole('textbox', { name: 'Amount' });
+  const amount = getTextbox(page, 'Amount');
   await amount.focus();
   await amount.evaluate((input: HTMLInputElement) => input.setSelectionRange(4, 4));
 
@@ -22,7 +23,7 @@ test('editing a grouped amount in the middle keeps the cursor and the thousands'
 
 test('the schedule keeps its headers in view down to the last payment', async ({ app, page }) => {
   await openCalculator(app, 'personal-loan', SAMPLE_INPUTS['personal-loan']);
-  await page.getByRole('button', { name: 'See all 60 payments' }).click();
+  await getButton(page, 'See all 60 payments').click();
   await page.getByLabel(/^Month: 1,/).hover();
 
   await expect(async () => {
@@ -47,7 +48,7 @@ test.describe('at 360 x 640 with the keyboard open', () => {
     await inputs[0].focus();
 
     for (const input of inputs.slice(1)) {
-      await page.getByRole('button', { name: 'Next', exact: true }).click();
+      await getButton(page, 'Next').tap();
       await expect(input).toBeFocused();
       await expect(input).toBeInViewport({ ratio: 1 });
     }
@@ -62,7 +63,7 @@ test.describe('at 360 x 640 with the keyboard open', () => {
     );
     await page.getByRole('textbox').first().focus();
 
-    await page.getByRole('button', { name: 'Done' }).click();
+    await getButton(page, 'Done').tap();
 
     await expect(page.getByTestId('result-card')).toBeInViewport({ ratio: 0.75 });
   });

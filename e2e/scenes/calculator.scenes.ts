@@ -3,14 +3,11 @@ import type { Page } from '@playwright/test';
 import type { RawInputs } from '../../mobile/src/calculators/engine/fields';
 import { SAMPLE_INPUTS } from '../../mobile/test-support/sample-inputs';
 import { openCalculator } from '../support/calculator';
+import { getButton, getTextbox } from '../support/controls';
 import type { PreviewApp } from '../support/preview-app';
 import { defineScenes } from '../support/scenes';
 
 const LARGEST_LOAN = { principal: '1000000000', annualRate: '1000', monthCount: '360' };
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSchedule(
   app: PreviewApp,
@@ -22,8 +19,8 @@ async function openSchedule(
 
 async function fillSaveSheet(app: PreviewApp, page: Page): Promise<void> {
   await openCalculator(app, 'paye', SAMPLE_INPUTS.paye, { hasKeyboard: true });
-  await pressButton(page, 'Save');
-  await page.getByLabel('Label (optional)').fill('March payslip');
+  await getButton(page, 'Save').tap();
+  await getTextbox(page, 'Label (optional)').fill('March payslip');
   // The keypad moves the sheet when it opens.
   await page.getByTestId('keyboard-bar').waitFor();
 }
@@ -63,12 +60,12 @@ defineScenes('calculator', {
     await openCalculator(app, 'personal-loan', SAMPLE_INPUTS['personal-loan'], {
       hasKeyboard: true,
     });
-    await page.getByLabel('Interest a year').focus();
+    await getTextbox(page, 'Interest a year').focus();
     await page.getByTestId('keyboard-bar').waitFor();
   },
   'keyboard-half-typed': async ({ app, page }) => {
     await openCalculator(app, 'paye', undefined, { hasKeyboard: true });
-    await page.getByLabel('Gross monthly pay').fill('1,250,0');
+    await getTextbox(page, 'Gross monthly pay').fill('1,250,0');
     await page.getByTestId('keyboard-bar').waitFor();
   },
   'save-sheet': ({ app, page }) => fillSaveSheet(app, page),
@@ -79,12 +76,12 @@ defineScenes('calculator', {
         throw new Error('database or disk is full');
       };
     });
-    await pressButton(page, 'Save result');
+    await getButton(page, 'Save result').tap();
     await app.getByText(/^Not saved/).waitFor();
   },
   saved: async ({ app, page }) => {
     await fillSaveSheet(app, page);
-    await pressButton(page, 'Save result');
+    await getButton(page, 'Save result').tap();
     await app.getByText('Result saved').last().waitFor();
   },
   'unknown-tool': ({ app }) => openCalculator(app, 'retired-tool'),
@@ -92,6 +89,7 @@ defineScenes('calculator', {
 
 defineScenes('schedule', {
   loan: ({ app }) => openSchedule(app, 'personal-loan', SAMPLE_INPUTS['personal-loan']),
+  bond: ({ app }) => openSchedule(app, 'government-bonds', SAMPLE_INPUTS['government-bonds']),
   'largest-loan': ({ app }) => openSchedule(app, 'personal-loan', LARGEST_LOAN),
   unavailable: ({ app }) => openSchedule(app, 'personal-loan'),
 });

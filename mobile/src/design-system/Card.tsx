@@ -6,13 +6,18 @@ import { RADII, SPACING } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface CardProps extends ViewProps {
-  /** `primary` is the tinted result card. */
-  tone?: 'surface' | 'primary';
+  /** `primary` and `warning` are the tinted result card. */
+  tone?: 'surface' | 'primary' | 'warning';
 }
 
 export function Card({ tone = 'surface', style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, tone === 'primary' && styles.primary, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, tone !== 'surface' && [styles.tinted, styles[tone]], style]}
+    />
+  );
 }
 
 export function TouchableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
@@ -48,11 +53,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  primary: {
-    padding: SPACING.xl,
-    borderWidth: 0,
-    backgroundColor: colors.primaryContainer,
-  },
+  tinted: { padding: SPACING.xl, borderWidth: 0 },
+  primary: { backgroundColor: colors.primaryContainer },
+  warning: { backgroundColor: colors.warningContainer },
   list: { paddingVertical: SPACING.xs },
   divider: { height: 1, backgroundColor: colors.border },
 }));

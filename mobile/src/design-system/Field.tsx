@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -15,6 +15,21 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Memoised, since a field renders on each keystroke and its label and help do not change. */
+const FieldText = memo(function FieldText({
+  text,
+  isLabel = false,
+}: {
+  text: string;
+  isLabel?: boolean;
+}) {
+  return (
+    <Text aria-hidden={isLabel} variant={isLabel ? 'label' : 'caption'} color="textSecondary">
+      {text}
+    </Text>
+  );
+});
+
 /** The label above a control and the help or error under it. The control labels itself. */
 export function Field({
   label,
@@ -26,9 +41,7 @@ export function Field({
   const styles = useFieldStyles();
   return (
     <View style={[styles.field, style]}>
-      <Text aria-hidden variant="label" color="textSecondary">
-        {label}
-      </Text>
+      <FieldText isLabel text={label} />
       {children}
       {error !== undefined && (
         <View style={styles.errorRow}>
@@ -38,11 +51,7 @@ export function Field({
           </Text>
         </View>
       )}
-      {error === undefined && help !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {help}
-        </Text>
-      )}
+      {error === undefined && help !== undefined && <FieldText text={help} />}
     </View>
   );
 }

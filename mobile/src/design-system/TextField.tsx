@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -84,13 +84,13 @@ function InputBox({
   );
 }
 
-function Affix({ text }: { text: string }): ReactElement {
+const Affix = memo(function Affix({ text }: { text: string }) {
   return (
     <Text aria-hidden variant="header" color="textSecondary" maxFontSizeMultiplier={1.3}>
       {text}
     </Text>
   );
-}
+});
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;

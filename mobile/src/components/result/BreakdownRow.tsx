@@ -26,7 +26,7 @@ export const BreakdownRow = memo(function BreakdownRow({
       >
         {label}
       </MemoizedText>
-      {isEquation && <MemoizedText color="textSecondary">{' = '}</MemoizedText>}
+      {isEquation && <MemoizedText color="textSecondary">{isNarrow ? '= ' : ' = '}</MemoizedText>}
       <Amount style={styles.amount}>{value}</Amount>
       {working !== undefined && (
         <MemoizedText variant="caption" color="textSecondary" style={styles.fullWidth}>

@@ -1,9 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import type { LabelledText } from '../../calculators/engine/result-view';
-import type { FieldFocus } from '../fields/use-field-focus';
-import { MemoizedText } from './MemoizedText';
 import {
   createStylesHook,
   GUTTER,
@@ -14,6 +11,9 @@ import {
   useIsNarrowLayout,
 } from '../../design-system';
 import { translate } from '../../i18n';
+import type { FieldFocus } from '../fields/use-field-focus';
+import { getHeadlineTone, type Headline } from './headline-tone';
+import { MemoizedText } from './MemoizedText';
 
 /** The bar competes with the focused field for the little height that the keyboard leaves. */
 const MAXIMUM_FONT_SCALE = 1.3;
@@ -63,7 +63,7 @@ const KeyboardActions = memo(function KeyboardActions({
 });
 
 interface KeyboardBarProps extends KeyboardActionsProps {
-  headline: LabelledText | undefined;
+  headline: Headline | undefined;
   /** Shown while there is no `headline`. */
   message: string | undefined;
 }
@@ -72,7 +72,7 @@ interface KeyboardBarProps extends KeyboardActionsProps {
 export function KeyboardBar({ headline, message, ...actionProps }: KeyboardBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View testID="keyboard-bar" style={[styles.bar, headline && styles.barWithResult]}>
+    <View testID="keyboard-bar" style={[styles.bar, headline && styles[getHeadlineTone(headline)]]}>
       <View accessible style={styles.summary}>
         <MemoizedText
           variant={headline ? 'label' : 'caption'}
@@ -83,7 +83,7 @@ export function KeyboardBar({ headline, message, ...actionProps }: KeyboardBarPr
           {headline?.label ?? message}
         </MemoizedText>
         {headline && (
-          <HeadlineAmount variant="figure" color="primary">
+          <HeadlineAmount variant="figure" color={getHeadlineTone(headline)}>
             {headline.value}
           </HeadlineAmount>
         )}
@@ -105,7 +105,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  barWithResult: {
+  warning: { borderTopColor: `${colors.warning}66`, backgroundColor: colors.warningContainer },
+  primary: {
     borderTopColor: `${colors.primary}66`,
     backgroundColor: colors.primaryContainer,
   },

@@ -7,6 +7,8 @@ import {
   typeInto,
 } from '../../../test-support/calculator-screen';
 
+jest.useFakeTimers();
+
 const LABEL = 'Label (optional)';
 
 function listSavedResults({ storage }) {

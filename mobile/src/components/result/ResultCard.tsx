@@ -4,6 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import type { LabelledText, ResultSummary } from '../../calculators/engine/result-view';
 import { Amount, Card, createStylesHook, HeadlineAmount, SPACING } from '../../design-system';
 import { getColumnStyle } from './card-columns';
+import { getHeadlineTone } from './headline-tone';
 import { MemoizedText } from './MemoizedText';
 import { SplitBar } from './SplitBar';
 
@@ -25,12 +26,13 @@ const Highlight = memo(function Highlight({
 export function ResultCard({ view }: { view: ResultSummary }): ReactElement {
   const styles = useStyles();
   const { headline, shares, highlights } = view;
+  const tone = getHeadlineTone(headline);
   return (
-    <Card accessible tone="primary" testID="result-card">
+    <Card accessible tone={tone} testID="result-card">
       <MemoizedText variant="label" color="textSecondary">
         {headline.label}
       </MemoizedText>
-      <HeadlineAmount color="primary">{headline.value}</HeadlineAmount>
+      <HeadlineAmount color={tone}>{headline.value}</HeadlineAmount>
       {headline.caption !== undefined && (
         <MemoizedText variant="caption" color="textSecondary">
           {headline.caption}
@@ -62,7 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginTop: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
-    borderTopColor: `${colors.primary}29`,
+    borderTopColor: `${colors.textSecondary}33`,
   },
   soleHighlight: {
     flex: 1,

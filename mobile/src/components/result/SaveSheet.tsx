@@ -1,17 +1,27 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 
-import type { LabelledText } from '../../calculators/engine/result-view';
-import { BottomSheet, Button, HeadlineAmount, Notice, Text, TextField } from '../../design-system';
+import {
+  BottomSheet,
+  Button,
+  HeadlineAmount,
+  Notice,
+  Text,
+  TextField,
+  useFontScale,
+} from '../../design-system';
 import { translate } from '../../i18n';
 import type { WriteOutcome } from '../../services/versioned-storage';
+import { getHeadlineTone, type Headline } from './headline-tone';
 
 const MAXIMUM_LABEL_LENGTH = 60;
 const COUNTDOWN_LENGTH = 15;
+/** In a shorter window, the headline would push the button under the keyboard. */
+const MINIMUM_HEIGHT_FOR_HEADLINE = 680;
 
 interface SaveSheetProps {
   isVisible: boolean;
-  headline: LabelledText;
+  headline: Headline;
   onSave: (label: string) => Promise<WriteOutcome>;
   onClose: () => void;
 }
@@ -30,6 +40,9 @@ export function SaveSheet({ isVisible, headline, onSave, onClose }: SaveSheetPro
   const [status, setStatus] = useState<WriteOutcome | 'idle' | 'saving'>('idle');
   // State is stale for a second press in the same frame.
   const isSavingRef = useRef(false);
+  const hasFailed = status === 'failed' || status === 'storage-full';
+  const hasRoomForHeadline =
+    useWindowDimensions().height / useFontScale() >= MINIMUM_HEIGHT_FOR_HEADLINE;
 
   async function saveOnce(): Promise<void> {
     // The sheet still receives presses while it fades out.
@@ -54,14 +67,15 @@ export function SaveSheet({ isVisible, headline, onSave, onClose }: SaveSheetPro
       onShow={() => inputRef.current?.focus()}
       onClose={closeSheet}
     >
-      {status === 'failed' || status === 'storage-full' ? (
+      {hasFailed && (
         <Notice tone="error" message={translate(`calculator.save.failures.${status}`)} />
-      ) : (
+      )}
+      {!hasFailed && hasRoomForHeadline && (
         <View accessible>
           <Text variant="caption" color="textSecondary">
             {headline.label}
           </Text>
-          <HeadlineAmount variant="figure" color="primary">
+          <HeadlineAmount variant="figure" color={getHeadlineTone(headline)}>
             {headline.value}
           </HeadlineAmount>
         </View>

@@ -2,7 +2,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../../design-system';
 
-const column = { maxWidth: '100%', paddingRight: SPACING.sm } as const;
+const column = { maxWidth: '100%', paddingRight: SPACING.md } as const;
 const styles = StyleSheet.create({
   half: { ...column, minWidth: '50%' },
   flexible: { ...column, flexGrow: 1 },

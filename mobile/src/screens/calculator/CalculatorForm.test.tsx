@@ -10,6 +10,8 @@ import {
   typeInto,
 } from '../../../test-support/calculator-screen';
 
+jest.useFakeTimers();
+
 const GROSS_PAY = 'Gross monthly pay';
 
 describe('number fields', () => {

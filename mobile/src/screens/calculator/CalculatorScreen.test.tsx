@@ -11,6 +11,9 @@ import {
 import { createFakeServices } from '../../../test-support/fake-services';
 import { SAMPLE_INPUTS } from '../../../test-support/sample-inputs';
 import { TOOLS } from '../../calculators/registry';
+import { THEMES } from '../../design-system';
+
+jest.useFakeTimers();
 
 describe('acceptance checks', () => {
   test('1: PAYE shows the top band and take-home pay on a fresh install, offline', async () => {
@@ -67,6 +70,12 @@ test.each(TOOLS.map(({ id }) => id))('%s renders its result', async (toolId) => 
 
   expect(queryResultCard()).toHaveTextContent(/\d/);
   expect(screen.queryByText(/undefined|NaN|\{\{/)).toBeNull();
+});
+
+test('a headline that is a warning is not drawn in the success colour', async () => {
+  await openCalculator('payslip-check', SAMPLE_INPUTS['payslip-check']);
+
+  expect(screen.getByText('2 lines differ')).toHaveStyle({ color: THEMES.light.colors.warning });
 });
 
 describe('sources', () => {

@@ -39,7 +39,9 @@ test.each([
 });
 
 test('a focused number that is still too small is explained in the card, not in red', () => {
-  expect(getFeedback('personal-loan', { principal: '0' }, 'principal')).toEqual({
+  const inputs = { principal: '0', annualRate: '28', monthCount: '60' };
+
+  expect(getFeedback('personal-loan', inputs, 'principal')).toEqual({
     fieldErrors: {},
     status: { kind: 'incomplete', message: 'Must be more than 0' },
   });

@@ -24,9 +24,10 @@ function recordRenderedTexts(action) {
   return Text.mock.calls.map(([{ children }]) => children);
 }
 
+jest.useFakeTimers();
+
 afterEach(async () => {
   await setKeyboardVisible(false);
-  jest.useRealTimers();
 });
 
 describe('renders', () => {
@@ -55,7 +56,7 @@ describe('renders', () => {
     const { toolId, label, texts, headline, unchangedTexts } = testCase;
     await openCalculator(toolId, SAMPLE_INPUTS[toolId]);
     typeInto(label, texts[0]);
-    const staticTexts = [...unchangedTexts, 'More options', 'Sources', 'Share', 'Save'];
+    const staticTexts = [...unchangedTexts, 'K', 'More options', 'Sources', 'Share', 'Save'];
     staticTexts.forEach((text) => screen.getAllByText(text, { includeHiddenElements: true }));
 
     const renderedTexts = recordRenderedTexts(() => typeInto(label, texts[1]));
@@ -101,7 +102,6 @@ describe('the bar above the keyboard', () => {
 test('a result is announced once, after the typing has settled', async () => {
   await openCalculator('paye');
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
-  jest.useFakeTimers();
 
   for (const text of ['4', '40', '400', '4000', '40000']) {
     typeInto('Gross monthly pay', text);
