@@ -4,7 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { type Authority, NETWORK_PROVIDERS, OFFICIAL_AUTHORITIES } from '../../catalog/authorities';
 import { getAuthorityDetails, listOtherSources } from '../../catalog/authority-details';
-import { ListCard, ListRow, SectionHeader, StackScreen, Text } from '../../design-system';
+import {
+  Icon,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SPACING,
+  StackScreen,
+  Text,
+  Touchable,
+} from '../../design-system';
 import { formatPeriod } from '../../formatting/dates';
 import { translate } from '../../i18n';
 import { selectToday } from '../../store/device-slice';
@@ -53,21 +62,26 @@ function AuthorityRow({ authority }: { authority: Authority }): ReactElement {
     figures[0] && translate('about.sources.figuresAsOf', { date: formatPeriod(figures[0].asOf) }),
   ].filter(Boolean);
   return (
-    <ListRow
-      icon={authority.icon}
-      accent={authority.accent}
-      title={authority.name}
-      subtitle={translate(`about.authorities.${authority.id}.publishes`)}
+    <Touchable
       onPress={() => navigation.navigate('Authority', { authorityId: authority.id })}
       style={styles.row}
     >
-      {facts.length > 0 && (
-        <Text variant="badge" color="primary">
-          {facts.join(' · ')}
-        </Text>
-      )}
-    </ListRow>
+      <ListRow
+        icon={authority.icon}
+        accent={authority.accent}
+        title={authority.name}
+        subtitle={facts.join(' · ')}
+        trailing={<Icon name="chevron-forward" size={18} />}
+        style={styles.heading}
+      />
+      <Text variant="caption" color="textSecondary">
+        {translate(`about.authorities.${authority.id}.publishes`)}
+      </Text>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  heading: { paddingVertical: 0 },
+});

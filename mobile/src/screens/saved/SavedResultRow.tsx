@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findCatalogEntry } from '../../catalog/catalog';
-import { Amount, ListRow, SPACING } from '../../design-system';
+import { Amount, ListRow, SPACING, useScaledContentWidth } from '../../design-system';
 import { formatDayAndMonth } from '../../formatting/dates';
 import { translate } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
@@ -13,9 +13,11 @@ import { OlderRatesPill } from './OlderRatesPill';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useDeleteSavedResult } from './use-delete-saved-result';
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: translate('saved.delete') }];
 const NO_BREAK_SPACE = '\u00A0';
 /** With more characters than this, the amount would squeeze the title into a narrow column. */
 const MAXIMUM_SIDE_BY_SIDE_LENGTH = 40;
+const MINIMUM_SIDE_BY_SIDE_WIDTH = 320;
 
 export const SavedResultRow = memo(function SavedResultRow({
   summary,
@@ -34,10 +36,12 @@ export const SavedResultRow = memo(function SavedResultRow({
       ? `${entry.shortTitle} · ${date}`
       : translate('saved.savedOn', { date });
   const { value } = outputs.headline;
-  const isValueBelow = title.length + value.length > MAXIMUM_SIDE_BY_SIDE_LENGTH;
+  const isValueBelow =
+    useScaledContentWidth() < MINIMUM_SIDE_BY_SIDE_WIDTH ||
+    title.length + value.length > MAXIMUM_SIDE_BY_SIDE_LENGTH;
   const ratesNote = hasOlderRates && translate('saved.olderRates');
   return (
-    <SwipeToDelete itemId={id} onDelete={() => deleteResult(id)}>
+    <SwipeToDelete itemId={id} onDelete={deleteResult}>
       <ListRow
         icon={entry?.icon ?? 'calculator'}
         accent={entry?.accent}
@@ -46,7 +50,7 @@ export const SavedResultRow = memo(function SavedResultRow({
         value={isValueBelow ? undefined : value}
         trailing={null}
         aria-label={[title, subtitle, value, ratesNote].filter(Boolean).join(', ')}
-        accessibilityActions={[{ name: 'delete', label: translate('saved.delete') }]}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => void deleteResult(id)}
         onPress={() => navigation.navigate('SavedResult', { savedResultId: id })}
         style={styles.row}

@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,12 +16,16 @@ import {
   useContentWidth,
   useFontScale,
 } from '../../design-system';
+import { useLatestRef } from '../../hooks/use-latest-ref';
 import { translate } from '../../i18n';
 
 const ACTION_WIDTH = 88;
+const MAXIMUM_ACTION_SCALE = 1.3;
 /** The gesture must move this far sideways before it moves `FAILURE_OFFSET_Y` up or down. */
 const ACTIVATION_OFFSET_X = 20;
 const FAILURE_OFFSET_Y = 10;
+/** The translation that opens a closed row or closes an open one. */
+const TOGGLE_DISTANCE = 24;
 /** A swipe over this fraction of the row's width deletes without a tap on the button. */
 const FULL_SWIPE_FRACTION = 0.55;
 const TIMING = { duration: DURATIONS_MS.transition };
@@ -29,66 +33,73 @@ const TIMING = { duration: DURATIONS_MS.transition };
 interface SwipeToDeleteProps {
   /** The row closes when the list recycles it for another item. */
   itemId: string;
-  onDelete: () => Promise<unknown>;
+  onDelete: (itemId: string) => Promise<unknown>;
   children: ReactNode;
 }
 
 // The library's Swipeable has no vertical failure offset, so a diagonal scroll would move it.
+// Recycling a row keeps its gesture, and the Delete button is mounted only after a swipe starts.
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const rowWidth = useContentWidth();
-  const actionWidth = ACTION_WIDTH * Math.min(useFontScale(), 1.3);
+  const actionWidth = ACTION_WIDTH * Math.min(useFontScale(), MAXIMUM_ACTION_SCALE);
+  const itemIdRef = useLatestRef(itemId);
   const offsetX = useSharedValue(0);
   const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
+  const [hasBeenSwiped, setHasBeenSwiped] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
 
-  function settleRow(shouldOpen: boolean): void {
-    offsetX.set(withTiming(shouldOpen ? -actionWidth : 0, TIMING));
-    setIsOpen(shouldOpen);
-  }
+  const settleRow = useCallback(
+    (shouldOpen: boolean) => {
+      offsetX.set(withTiming(shouldOpen ? -actionWidth : 0, TIMING));
+      setIsOpen(shouldOpen);
+    },
+    [actionWidth, offsetX, setIsOpen],
+  );
 
   // After a successful deletion the row is gone or recycled; after a failed one it slides back.
-  function deleteItem(): void {
+  const deleteItem = useCallback(() => {
     offsetX.set(withTiming(-rowWidth, TIMING));
-    void onDelete().then(() => settleRow(false));
-  }
+    void onDelete(itemIdRef.current).then(() => settleRow(false));
+  }, [itemIdRef, offsetX, onDelete, rowWidth, settleRow]);
 
-  const swipe = Gesture.Pan()
-    .withTestId(`swipe-${itemId}`)
-    .activeOffsetX(isOpen ? [-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X] : -ACTIVATION_OFFSET_X)
-    .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
-    .onUpdate(({ translationX }) => {
-      offsetX.set(Math.min(0, translationX - (isOpen ? actionWidth : 0)));
-    })
-    .onEnd(({ translationX }, isSuccessful) => {
-      const distance = isSuccessful ? (isOpen ? actionWidth : 0) - translationX : 0;
-      if (distance > rowWidth * FULL_SWIPE_FRACTION) {
-        scheduleOnRN(deleteItem);
-      } else {
-        scheduleOnRN(settleRow, distance > actionWidth / 2);
-      }
-    });
+  const swipe = useMemo(() => {
+    const startX = isOpen ? -actionWidth : 0;
+    return Gesture.Pan()
+      .withTestId('swipe-to-delete')
+      .activeOffsetX(isOpen ? [-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X] : -ACTIVATION_OFFSET_X)
+      .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
+      .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
+      .onUpdate(({ translationX }) => offsetX.set(Math.min(0, startX + translationX)))
+      .onEnd(({ translationX }, isSuccessful) => {
+        if (isSuccessful && startX + translationX < -rowWidth * FULL_SWIPE_FRACTION) {
+          scheduleOnRN(deleteItem);
+        } else {
+          const threshold = isOpen ? TOGGLE_DISTANCE : -TOGGLE_DISTANCE;
+          scheduleOnRN(settleRow, isSuccessful && translationX < threshold);
+        }
+      });
+  }, [actionWidth, deleteItem, isOpen, offsetX, rowWidth, setHasBeenSwiped, settleRow]);
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  // Hidden at rest, or it would tint the row's antialiased corners.
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() < 0 ? 1 : 0 }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={styles.container}>
-        <Animated.View aria-hidden={!isOpen} style={[styles.backdrop, backdropStyle]}>
-          <Touchable
-            aria-label={translate('saved.delete')}
-            tabIndex={isOpen ? 0 : -1}
-            onPress={deleteItem}
-            style={[styles.action, { width: actionWidth }]}
-          >
-            <Icon name="trash-outline" color="onDestructive" />
-            <Text variant="label" color="onDestructive">
-              {translate('saved.delete')}
-            </Text>
-          </Touchable>
-        </Animated.View>
+        {hasBeenSwiped && (
+          <View aria-hidden={!isOpen} style={styles.backdrop}>
+            <Touchable
+              aria-label={translate('saved.delete')}
+              onPress={deleteItem}
+              style={[styles.action, { width: actionWidth }]}
+            >
+              <Icon name="trash-outline" color="onDestructive" />
+              <Text variant="label" color="onDestructive">
+                {translate('saved.delete')}
+              </Text>
+            </Touchable>
+          </View>
+        )}
         <Animated.View style={[styles.row, rowStyle]}>
           {children}
           {isOpen && (
@@ -109,6 +120,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   container: { overflow: 'hidden', borderRadius: RADII.row },
   backdrop: {
     position: 'absolute',
+    // Inset, or it would tint the antialiased corners of a closed row.
     inset: 1,
     flexDirection: 'row',
     justifyContent: 'flex-end',
