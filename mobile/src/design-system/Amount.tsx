@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from './device-metrics';
-import { useContentWidth } from './layout';
+import { fitFontScale, useContentWidth } from './layout';
 import { Text, type TextProps } from './Text';
-import { estimateLongestWordWidth, fitFontSize } from './text-metrics';
+import { fitFontSize } from './text-metrics';
 import { SPACING, TYPOGRAPHY } from './tokens';
 
 const MAX_HEADLINE_FONT_SCALE = 1.5;
@@ -18,12 +18,11 @@ interface AmountProps extends Omit<TextProps, 'children' | 'isTabular'> {
 /** An amount in a row. It follows the font scale only as far as it still fits a card's width. */
 export function Amount({ variant = 'bodyStrong', ...textProps }: AmountProps): ReactElement {
   const availableWidth = useContentWidth() - CARD_HORIZONTAL_PADDING;
-  const textWidth = estimateLongestWordWidth(textProps.children) * TYPOGRAPHY[variant].fontSize;
   return (
     <Text
       isTabular
       variant={variant}
-      maxFontSizeMultiplier={Math.max(1, availableWidth / Math.max(textWidth, 1))}
+      maxFontSizeMultiplier={fitFontScale(textProps.children, variant, availableWidth)}
       {...textProps}
     />
   );

@@ -2,10 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { fitFontScale, useContentWidth } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { RADII, SPACING } from './tokens';
 import { type Tone, TONE_COLORS } from './tones';
+
+/** Separates the paragraphs of a `message`. */
+export const PARAGRAPH_SEPARATOR = '\n\n';
+/** The width of the padding, the icon and its gap. */
+const NON_TEXT_WIDTH = 52;
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -31,6 +37,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const textWidth = useContentWidth() - NON_TEXT_WIDTH;
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
@@ -41,9 +48,18 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text variant="caption" color={foreground} role={tone === 'error' ? 'alert' : undefined}>
-          {message}
-        </Text>
+        {message.split(PARAGRAPH_SEPARATOR).map((paragraph, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color={foreground}
+            role={tone === 'error' ? 'alert' : undefined}
+            maxFontSizeMultiplier={fitFontScale(paragraph, 'caption', textWidth)}
+            style={index > 0 && styles.laterParagraph}
+          >
+            {paragraph}
+          </Text>
+        ))}
         {children}
       </View>
     </View>
@@ -52,5 +68,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: SPACING.md, borderRadius: RADII.control },
+  laterParagraph: { marginTop: SPACING.sm },
   content: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -9,7 +9,7 @@ export { FONT_SOURCES } from './fonts';
 export { Icon, type IconName, IconTile } from './Icon';
 export { useContentWidth, useIsNarrowLayout, useScaledContentWidth } from './layout';
 export { ListRow } from './ListRow';
-export { Notice } from './Notice';
+export { Notice, PARAGRAPH_SEPARATOR } from './Notice';
 export { Pill } from './Pill';
 export {
   BottomBar,

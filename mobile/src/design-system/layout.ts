@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useFontScale } from './device-metrics';
-import { GUTTER, MAX_CONTENT_WIDTH } from './tokens';
+import { estimateLongestWordWidth } from './text-metrics';
+import { GUTTER, MAX_CONTENT_WIDTH, type TextVariant, TYPOGRAPHY } from './tokens';
 
 const NARROW_SCALED_WIDTH = 280;
 
@@ -18,4 +19,10 @@ export function useScaledContentWidth(): number {
 /** Returns true when enlarged text leaves no room for side-by-side content. */
 export function useIsNarrowLayout(): boolean {
   return useScaledContentWidth() < NARROW_SCALED_WIDTH;
+}
+
+/** Returns the largest font scale, at least 1, at which every word of `text` fits `width`. */
+export function fitFontScale(text: string, variant: TextVariant, width: number): number {
+  const wordWidth = estimateLongestWordWidth(text) * TYPOGRAPHY[variant].fontSize;
+  return Math.max(1, width / Math.max(wordWidth, 1));
 }

@@ -60,6 +60,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   highlights: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: SPACING.md,
     rowGap: SPACING.sm,
     marginTop: SPACING.md,
     paddingTop: SPACING.md,

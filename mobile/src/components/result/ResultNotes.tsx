@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { NoteView } from '../../calculators/engine/result-view';
-import { PARAGRAPH_SEPARATOR, ResultNote } from './ResultNote';
+import { PARAGRAPH_SEPARATOR } from '../../design-system';
+import { ResultNote } from './ResultNote';
 
 interface ResultNotesProps {
   notes: readonly NoteView[];

@@ -78,7 +78,13 @@ export const SplitBar = memo(function SplitBar({ shares }: SplitBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 10, marginTop: SPACING.sm },
   segment: { flexBasis: 4, borderRadius: 3 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginTop: SPACING.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
   legendItem: { flexDirection: 'row', gap: 6 },
   legendText: { flexShrink: 1 },
   swatch: { width: 4, marginVertical: 3, borderRadius: RADII.pill },

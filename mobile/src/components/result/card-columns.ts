@@ -1,11 +1,8 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { SPACING } from '../../design-system';
-
-const column = { maxWidth: '100%', paddingRight: SPACING.md } as const;
 const styles = StyleSheet.create({
-  half: { ...column, minWidth: '50%' },
-  flexible: { ...column, flexGrow: 1 },
+  half: { maxWidth: '100%', minWidth: '47%' },
+  flexible: { maxWidth: '100%', flexGrow: 1 },
 });
 
 /** Returns the style of an item in a wrapping row, so that the rows of the result card align. */
