@@ -62,7 +62,16 @@ interface FakeServicesOptions {
   feedbackUrl?: string | null;
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
+export interface FakeServices extends Services {
+  storage: FakeStorage;
+  network: FakeNetwork;
+  feed: FakeFeed;
+  rateSocket: FakeRateSocket;
+  clock: FakeClock;
+  share: Services['share'] & { sharedTexts: string[] };
+  browser: Services['browser'] & { openedUrls: string[] };
+  uncaughtErrors: FakeUncaughtErrors;
+}
 
 /** Returns the services of a fresh install: empty storage, online, and a feed with no replies. */
 export function createFakeServices({
@@ -70,12 +79,12 @@ export function createFakeServices({
   now = DEFAULT_NOW,
   storage = new FakeStorage(),
   feedbackUrl = 'https://ngwee.example/feedback',
-}: FakeServicesOptions = {}) {
+}: FakeServicesOptions = {}): FakeServices {
   const network = new FakeNetwork(isOnline);
   const feed = new FakeFeed(() => network.isOnline);
   const sharedTexts: string[] = [];
   const openedUrls: string[] = [];
-  const services = {
+  return {
     configuration: { apiUrl: 'https://feed.ngwee.example', appVersion: '1.0.0', feedbackUrl },
     storage,
     network,
@@ -89,5 +98,4 @@ export function createFakeServices({
     uncaughtErrors: new FakeUncaughtErrors(),
     DatePicker: FakeDatePicker,
   };
-  return services satisfies Services;
 }

@@ -41,7 +41,7 @@ const chartSchema = v.variant('kind', [
   v.object({
     kind: v.literal('line'),
     title: v.string(),
-    points: v.array(v.object({ ...plottedValue.entries, date: v.string(), endDate: optionalText })),
+    points: v.array(v.object({ ...plottedValue.entries, date: v.string() })),
   }),
 ]);
 

@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,7 +16,6 @@ import {
   useContentWidth,
   useFontScale,
 } from '../../design-system';
-import { useLatestRef } from '../../hooks/use-latest-ref';
 import { translate } from '../../i18n';
 
 const ACTION_WIDTH = 88;
@@ -38,48 +37,42 @@ interface SwipeToDeleteProps {
 }
 
 // The library's Swipeable has no vertical failure offset, so a diagonal scroll would move it.
-// Recycling a row keeps its gesture, and the Delete button is mounted only after a swipe starts.
+// The Delete button is mounted only after a swipe starts, which keeps scrolling cheap.
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const rowWidth = useContentWidth();
   const actionWidth = ACTION_WIDTH * Math.min(useFontScale(), MAXIMUM_ACTION_SCALE);
-  const itemIdRef = useLatestRef(itemId);
   const offsetX = useSharedValue(0);
   const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
   const [hasBeenSwiped, setHasBeenSwiped] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
 
-  const settleRow = useCallback(
-    (shouldOpen: boolean) => {
-      offsetX.set(withTiming(shouldOpen ? -actionWidth : 0, TIMING));
-      setIsOpen(shouldOpen);
-    },
-    [actionWidth, offsetX, setIsOpen],
-  );
+  function settleRow(shouldOpen: boolean): void {
+    offsetX.set(withTiming(shouldOpen ? -actionWidth : 0, TIMING));
+    setIsOpen(shouldOpen);
+  }
 
   // After a successful deletion the row is gone or recycled; after a failed one it slides back.
-  const deleteItem = useCallback(() => {
+  function deleteItem(): void {
     offsetX.set(withTiming(-rowWidth, TIMING));
-    void onDelete(itemIdRef.current).then(() => settleRow(false));
-  }, [itemIdRef, offsetX, onDelete, rowWidth, settleRow]);
+    void onDelete(itemId).then(() => settleRow(false));
+  }
 
-  const swipe = useMemo(() => {
-    const startX = isOpen ? -actionWidth : 0;
-    return Gesture.Pan()
-      .withTestId('swipe-to-delete')
-      .activeOffsetX(isOpen ? [-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X] : -ACTIVATION_OFFSET_X)
-      .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
-      .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
-      .onUpdate(({ translationX }) => offsetX.set(Math.min(0, startX + translationX)))
-      .onEnd(({ translationX }, isSuccessful) => {
-        if (isSuccessful && startX + translationX < -rowWidth * FULL_SWIPE_FRACTION) {
-          scheduleOnRN(deleteItem);
-        } else {
-          const threshold = isOpen ? TOGGLE_DISTANCE : -TOGGLE_DISTANCE;
-          scheduleOnRN(settleRow, isSuccessful && translationX < threshold);
-        }
-      });
-  }, [actionWidth, deleteItem, isOpen, offsetX, rowWidth, setHasBeenSwiped, settleRow]);
+  const startX = isOpen ? -actionWidth : 0;
+  const swipe = Gesture.Pan()
+    .withTestId('swipe-to-delete')
+    .activeOffsetX(isOpen ? [-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X] : -ACTIVATION_OFFSET_X)
+    .failOffsetY([-FAILURE_OFFSET_Y, FAILURE_OFFSET_Y])
+    .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
+    .onUpdate(({ translationX }) => offsetX.set(Math.min(0, startX + translationX)))
+    .onEnd(({ translationX }, isSuccessful) => {
+      if (isSuccessful && startX + translationX < -rowWidth * FULL_SWIPE_FRACTION) {
+        scheduleOnRN(deleteItem);
+      } else {
+        const threshold = isOpen ? TOGGLE_DISTANCE : -TOGGLE_DISTANCE;
+        scheduleOnRN(settleRow, isSuccessful && translationX < threshold);
+      }
+    });
 
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -101,7 +94,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
           </View>
         )}
         <Animated.View style={[styles.row, rowStyle]}>
-          {children}
+          <View aria-hidden={isOpen}>{children}</View>
           {isOpen && (
             <Pressable
               role="button"
