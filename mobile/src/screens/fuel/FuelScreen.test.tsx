@@ -24,7 +24,7 @@ it('shows no cost without a tank size', async () => {
 
 it('names the last change of a price that the latest review kept', async () => {
   await renderFuel('petrol');
-  expect(screen.getByText('No change at this review. Up K1.57 on 1 Dec 2026.')).toBeOnTheScreen();
+  expect(screen.getByText('Last change: Up K1.57 on 1 Dec 2026')).toBeOnTheScreen();
 });
 
 it('explains the gaps of jet fuel and measures no change across one', async () => {

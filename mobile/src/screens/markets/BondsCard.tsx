@@ -19,7 +19,7 @@ import { MarketCard } from './MarketCard';
 import { listTenorRates, type TenorRate } from './tenor-rates';
 
 const TOOL_ID = 'government-bonds';
-const RATE_COLUMN_WIDTH = 72;
+const RATE_COLUMN_WIDTH = 68;
 
 interface TableRowProps {
   term: ReactNode;

@@ -31,7 +31,7 @@ export function DollarCard(): ReactElement {
       <ListRow
         icon="swap-horizontal"
         title={translate('markets.dollar.title')}
-        subtitle={translate('markets.dollar.rate', {
+        subtitle={translate(hasRoom ? 'markets.dollar.rate' : 'markets.dollar.stackedRate', {
           rate: formatMoney(rate),
           date: formatDate(date),
         })}

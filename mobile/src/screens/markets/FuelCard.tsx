@@ -8,7 +8,7 @@ import {
 } from '../../components/markets/fuel-presentation';
 import { PriceRow } from '../../components/markets/PriceRow';
 import { getProvenance } from '../../components/markets/provenance';
-import { Divider, SPACING } from '../../design-system';
+import { Divider, SPACING, useScaledContentWidth } from '../../design-system';
 import { Sparkline } from '../../design-system/charts/Sparkline';
 import { formatMoney } from '../../formatting/numbers';
 import { usePushScreen } from '../../hooks/use-push-screen';
@@ -18,10 +18,14 @@ import { FUEL_TYPES, listFuelReviews } from '../../rate-pack/fuel-history';
 import { MarketCard } from './MarketCard';
 
 const SPARKLINE_REVIEW_COUNT = 13;
+const SPARKLINE_WIDTHS = { compact: 40, regular: 64 };
+const MIN_REGULAR_WIDTH = 320;
 
 export function FuelCard(): ReactElement {
   const rates = useRateReader();
   const pushScreen = usePushScreen();
+  const sparklineWidth =
+    SPARKLINE_WIDTHS[useScaledContentWidth() < MIN_REGULAR_WIDTH ? 'compact' : 'regular'];
   const { asOf } = rates.getRevision('fuel-prices');
   const firstDate = rates.listRevisions('fuel-prices').slice(-SPARKLINE_REVIEW_COUNT)[0]?.asOf;
   return (
@@ -45,7 +49,13 @@ export function FuelCard(): ReactElement {
                 title={getFuelName(fuelType)}
                 price={formatMoney(rates.getFigure('fuel-prices', fuelType))}
                 change={review && computeReviewChange(review)}
-                sparkline={<Sparkline points={toFuelSeries(reviews, asOf)} color="copper" />}
+                sparkline={
+                  <Sparkline
+                    points={toFuelSeries(reviews, asOf)}
+                    color="copper"
+                    width={sparklineWidth}
+                  />
+                }
                 onPress={() => pushScreen('Fuel', { fuelType })}
               />
             </Fragment>

@@ -21,7 +21,7 @@ it('shows each figure with its date on a fresh install offline', async () => {
   ]) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
-  for (const text of ['US$1 = K22.48 · 31 Dec 2026', '6.4%', '10.75%']) {
+  for (const text of [/^US\$1 = K22.48\W+31 Dec 2026$/, '6.4%', '10.75%']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   for (const date of ['1 Jan 2027', 'November 2026', '24 Dec 2026', '18 Dec 2026', '30 Sep 2026']) {
