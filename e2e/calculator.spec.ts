@@ -1,5 +1,5 @@
 import { SAMPLE_INPUTS } from '../mobile/test-support/sample-inputs';
-import { openCalculator } from './support/calculator';
+import { openCalculator, pressKeepingFocus } from './support/calculator';
 import { getButton, getTextbox } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -48,7 +48,7 @@ test.describe('at 360 x 640 with the keyboard open', () => {
     await inputs[0].focus();
 
     for (const input of inputs.slice(1)) {
-      await getButton(page, 'Next').tap();
+      await pressKeepingFocus(page, 'Next');
       await expect(input).toBeFocused();
       await expect(input).toBeInViewport({ ratio: 1 });
     }
@@ -63,7 +63,7 @@ test.describe('at 360 x 640 with the keyboard open', () => {
     );
     await page.getByRole('textbox').first().focus();
 
-    await getButton(page, 'Done').tap();
+    await pressKeepingFocus(page, 'Done');
 
     await expect(page.getByTestId('result-card')).toBeInViewport({ ratio: 0.75 });
   });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { RawInputs } from '../../mobile/src/calculators/engine/fields';
 import { SAMPLE_INPUTS } from '../../mobile/test-support/sample-inputs';
-import { openCalculator } from '../support/calculator';
+import { openCalculator, pressKeepingFocus } from '../support/calculator';
 import { getButton, getTextbox } from '../support/controls';
 import type { PreviewApp } from '../support/preview-app';
 import { defineScenes } from '../support/scenes';
@@ -76,12 +76,12 @@ defineScenes('calculator', {
         throw new Error('database or disk is full');
       };
     });
-    await getButton(page, 'Save result').tap();
+    await pressKeepingFocus(page, 'Save result');
     await app.getByText(/^Not saved/).waitFor();
   },
   saved: async ({ app, page }) => {
     await fillSaveSheet(app, page);
-    await getButton(page, 'Save result').tap();
+    await pressKeepingFocus(page, 'Save result');
     await app.getByText('Result saved').last().waitFor();
   },
   'unknown-tool': ({ app }) => openCalculator(app, 'retired-tool'),

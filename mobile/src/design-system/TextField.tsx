@@ -19,7 +19,10 @@ import { useTheme } from './theme';
 import { FONT_FAMILIES, MIN_TOUCH_TARGET, OPACITY, SPACING, TYPOGRAPHY } from './tokens';
 
 const MAX_INPUT_FONT_SCALE = 1.6;
+const MAX_AFFIX_FONT_SCALE = 1.3;
 const MIN_INPUT_FONT_SIZE = 16;
+/** The width of the box's border and padding, the gap beside an affix, and the cursor. */
+const AMOUNT_NON_TEXT_WIDTH = 44;
 
 function useInputFontScale(): number {
   return Math.min(useFontScale(), MAX_INPUT_FONT_SCALE);
@@ -86,7 +89,12 @@ function InputBox({
 
 const Affix = memo(function Affix({ text }: { text: string }) {
   return (
-    <Text aria-hidden variant="header" color="textSecondary" maxFontSizeMultiplier={1.3}>
+    <Text
+      aria-hidden
+      variant="header"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_AFFIX_FONT_SCALE}
+    >
       {text}
     </Text>
   );
@@ -117,8 +125,10 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const contentWidth = useContentWidth();
-  const availableWidth = (width ?? contentWidth) - 2 * SPACING.xxl;
-  const textWidth = estimateTextWidth(`${prefix ?? ''} ${inputProps.value ?? ''}${suffix ?? ''}`);
+  const affixSize = TYPOGRAPHY.header.fontSize * Math.min(useFontScale(), MAX_AFFIX_FONT_SCALE);
+  const affixWidth = estimateTextWidth(`${prefix ?? ''}${suffix ?? ''}`) * affixSize;
+  const availableWidth = (width ?? contentWidth) - AMOUNT_NON_TEXT_WIDTH - affixWidth;
+  const textWidth = estimateTextWidth(inputProps.value || '0');
   const preferredSize = TYPOGRAPHY.input.fontSize * useInputFontScale();
   const fittedSize = Math.max(availableWidth / textWidth, MIN_INPUT_FONT_SIZE);
   const fontSize = Math.floor(Math.min(preferredSize, fittedSize));

@@ -1,13 +1,12 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatMessage } from '../../calculators/engine/message';
 import type { Preset } from '../../calculators/engine/tool';
 import {
   createStylesHook,
   Field,
-  GUTTER,
-  Icon,
+  MIN_TOUCH_TARGET,
   RADII,
   SPACING,
   Text,
@@ -31,15 +30,7 @@ export const PresetChips = memo(function PresetChips({
   const styles = useStyles();
   return (
     <Field label={label} style={styles.field}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
         {presets.map((preset, index) => {
           const isSelected = index === selectedIndex;
           const text = formatMessage(preset.label);
@@ -53,34 +44,31 @@ export const PresetChips = memo(function PresetChips({
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                {isSelected && <Icon name="checkmark" size={15} color="primary" />}
-                <Text variant="label" color={isSelected ? 'primary' : 'text'}>
+                <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                   {text}
                 </Text>
               </View>
             </Touchable>
           );
         })}
-      </ScrollView>
+      </View>
     </Field>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
   field: { width: '100%', gap: 0, marginBottom: -SPACING.xs },
-  scroller: { marginHorizontal: -GUTTER },
-  chips: { gap: SPACING.sm, paddingHorizontal: GUTTER },
-  target: { justifyContent: 'center', paddingVertical: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
-    flexDirection: 'row',
+    minWidth: MIN_TOUCH_TARGET,
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

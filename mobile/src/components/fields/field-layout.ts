@@ -5,14 +5,16 @@ import { SPACING, TYPOGRAPHY } from '../../design-system/tokens';
 import { MAXIMUM_SEGMENT_COUNT } from './ChoiceInput';
 
 export const COLUMN_GAP = SPACING.md;
-/** Holds `360 months` or `11 Jan 2027` with the box's padding. */
+/** These hold `360 months` and `28 May 2026` with the box's padding and icon. */
 const MINIMUM_COLUMN_WIDTH = 156;
+const MINIMUM_DATE_COLUMN_WIDTH = 168;
 /** `estimateTextWidth` rounds up by about this factor for mixed-case text. */
 const ESTIMATE_SLACK = 1.08;
 
 function canUseHalfWidth(toolId: string, field: Field, columnWidth: number): boolean {
   const isSegmented = field.type === 'enum' && field.options.length <= MAXIMUM_SEGMENT_COUNT;
-  if (!field.isHalfWidth || isSegmented || field.type === 'bool') {
+  const minimumWidth = field.type === 'date' ? MINIMUM_DATE_COLUMN_WIDTH : MINIMUM_COLUMN_WIDTH;
+  if (!field.isHalfWidth || isSegmented || field.type === 'bool' || columnWidth < minimumWidth) {
     return false;
   }
   // A label that wrapped would push its box below its neighbour's.
@@ -29,9 +31,6 @@ export function findPairedKeys(
 ): string[] {
   const columnWidth = (scaledWidth - COLUMN_GAP) / 2;
   const pairedKeys: string[] = [];
-  if (columnWidth < MINIMUM_COLUMN_WIDTH) {
-    return pairedKeys;
-  }
   let unpairedKey: string | undefined;
   for (const field of fields) {
     if (!canUseHalfWidth(toolId, field, columnWidth)) {

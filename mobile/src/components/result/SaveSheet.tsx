@@ -1,5 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import {
   BottomSheet,
@@ -52,7 +58,13 @@ export function SaveSheet({ isVisible, headline, onSave, onClose }: SaveSheetPro
     const outcome = await onSave(label);
     isSavingRef.current = false;
     setStatus(outcome);
-    if (outcome === 'saved') setLabel('');
+    if (outcome === 'saved') {
+      setLabel('');
+    } else {
+      // The notice needs the keyboard's space on a small phone.
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(translate(`calculator.save.failures.${outcome}`));
+    }
   }
 
   function closeSheet(): void {
