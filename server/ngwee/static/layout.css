@@ -158,7 +158,7 @@ section.stack {
   justify-content: space-between;
   gap: 12px;
   padding: 10px 10px 10px 16px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--primary);
   border-radius: 20px;
   background: var(--surface);
   box-shadow: 0 8px 32px rgb(0 0 0 / 22%);
