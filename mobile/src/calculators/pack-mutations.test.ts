@@ -7,6 +7,8 @@ import type { RatePack } from '../api/types.gen';
 import { BUNDLED_PACK } from '../rate-pack/bundled-pack';
 import { diffPacks } from '../rate-pack/pack-diff';
 import { validatePack } from '../rate-pack/pack-validation';
+import { RateReader } from '../rate-pack/rate-reader';
+import { listDueDates } from '../tax-calendar/due-dates';
 import { evaluateTool } from './engine/evaluate-tool';
 import { formatMessage } from './engine/message';
 import { presentResult } from './engine/present-result';
@@ -63,9 +65,13 @@ function listAffectedTools({ path: [field, tableId] }: JsonChange): readonly Too
     : TOOLS;
 }
 
+function getToday({ effectiveDate }: RatePack): string {
+  return effectiveDate > TEST_ENVIRONMENT.today ? effectiveDate : TEST_ENVIRONMENT.today;
+}
+
 /** Returns the result or the messages that the screen would show, for each sample input. */
 function renderTool(tool: Tool, pack: RatePack): string {
-  const environment = { pack, today: [TEST_ENVIRONMENT.today, pack.effectiveDate].sort()[1]! };
+  const environment = { pack, today: getToday(pack) };
   const outputs = listSampleInputs(tool).map((inputs) => {
     const evaluation = evaluateTool(tool, inputs, environment);
     return evaluation.result
@@ -104,6 +110,14 @@ describe(`${MUTATION_COUNT} mutations of the bundled pack`, () => {
 
   it('leave every tool with a result or a message when accepted', () => {
     expect(acceptedMutations.flatMap(({ change, pack }) => findFailures(change, pack))).toEqual([]);
+  });
+
+  it('leave the tax calendar with due dates when accepted', () => {
+    for (const { pack } of acceptedMutations) {
+      const dueDates = listDueDates(new RateReader(pack, getToday(pack)));
+      expect(dueDates).not.toHaveLength(0);
+      expect(JSON.stringify(dueDates)).not.toMatch(BROKEN_TEXT);
+    }
   });
 
   it('can be compared with the bundled pack when accepted', () => {

@@ -87,6 +87,10 @@ describe('validatePack', () => {
     expect(status).toBe('invalid');
   });
 
+  it('rejects an effectiveDate past the dates that the app supports', () => {
+    expect(getStatusAfter((pack) => (pack.effectiveDate = '2100-01-01'))).toBe('invalid');
+  });
+
   it('rejects a table of another kind', () => {
     expect(getStatusAfter((pack) => (getTable(pack, 'paye').kind = 'tiered'))).toBe('invalid');
   });

@@ -8,6 +8,8 @@ import { INDICATOR_IDS, TABLE_CATALOG } from './table-catalog';
 
 export const MAXIMUM_PACK_BYTES = 1_000_000;
 const SCHEMA_VERSION = 1;
+/** The app's date never precedes `effectiveDate`, and its date fields end here. */
+const LATEST_EFFECTIVE_DATE = '2099-12-31';
 
 export type PackValidation =
   | { status: 'valid'; pack: RatePack }
@@ -64,6 +66,9 @@ function dropUnknownTables(candidate: unknown): unknown {
 }
 
 function findCatalogViolation(pack: RatePack): string | null {
+  if (pack.effectiveDate > LATEST_EFFECTIVE_DATE) {
+    return `effectiveDate ${pack.effectiveDate} is after ${LATEST_EFFECTIVE_DATE}`;
+  }
   const missingIndicatorId = INDICATOR_IDS.find(
     (indicatorId) => !pack.indicators.some((point) => point.indicator === indicatorId),
   );
