@@ -15,3 +15,14 @@ test('a clock reset to 2010 still gives current rates', async ({ app, page }) =>
 
   await expect(page.getByTestId('result-card')).toContainText('K25,237.20');
 });
+
+test('a picked date does not slip a day through UTC', async ({ app, page }) => {
+  await openCalculator(app, 'terminal-benefits');
+  const dateButton = page.getByRole('button', { name: /^First day,/ });
+
+  await dateButton.tap();
+  await page.getByLabel('Date', { exact: true }).fill('2020-03-01');
+  await page.getByRole('button', { name: 'OK', exact: true }).tap();
+
+  await expect(dateButton).toContainText('1 Mar 2020');
+});
