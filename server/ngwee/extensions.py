@@ -52,9 +52,3 @@ limiter = Limiter(
         "socket_timeout": CONNECT_TIMEOUT_SECONDS,
     },
 )
-
-
-@limiter.request_filter
-def is_read_request() -> bool:
-    """No GET is rate limited, and looking up its limits would be a fifth of a feed request."""
-    return request.method == "GET"
