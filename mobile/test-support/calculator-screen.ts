@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { RawInputs } from '../src/calculators/engine/fields';
 import { createFakeServices, type FakeServices } from './fake-services';
 import { renderApp } from './render-app';
+
+const FRAMES_DURATION_MS = 50;
 
 /** Launches the app on a calculator. The device is offline unless `services` says otherwise. */
 export async function openCalculator(
@@ -23,6 +25,11 @@ export function getInput(label: string | RegExp): ReactTestInstance {
 export function typeInto(label: string | RegExp, ...texts: string[]): void {
   fireEvent(getInput(label), 'focus');
   texts.forEach((text) => fireEvent.changeText(getInput(label), text));
+}
+
+/** Runs the frames after which the breakdown follows the result card. Needs fake timers. */
+export function advanceFrames(): void {
+  act(() => jest.advanceTimersByTime(FRAMES_DURATION_MS));
 }
 
 export function blurInput(label: string | RegExp): void {

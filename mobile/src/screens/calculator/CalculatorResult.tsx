@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { listEvaluationSources } from '../../calculators/engine/sources';
@@ -10,6 +10,7 @@ import { useSettledAnnouncement } from '../../hooks/use-settled-announcement';
 import { useCalculation } from './calculation-context';
 import { CalculatorDetails } from './CalculatorDetails';
 import { StatusCard } from './StatusCard';
+import { useValueAfterPaint } from './use-value-after-paint';
 
 /** The result, or what it still needs, and its sources. */
 export function CalculatorResult({
@@ -17,7 +18,7 @@ export function CalculatorResult({
 }: Pick<UseFormReturn<FormValues>, 'getValues'>): ReactElement {
   const { evaluation, summary, status } = useCalculation();
   // The card paints with the keystroke. The details, mostly under the keyboard, follow that paint.
-  const deferredEvaluation = useDeferredValue(evaluation);
+  const deferredEvaluation = useValueAfterPaint(evaluation);
   const sources = useMemo(() => listEvaluationSources(deferredEvaluation), [deferredEvaluation]);
 
   const statusAnnouncement = status?.kind === 'missing' ? undefined : status?.message;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceFrames,
   chooseOption,
   getInput,
   openCalculator,
@@ -20,6 +21,7 @@ describe('acceptance checks', () => {
     await openCalculator('paye');
 
     typeInto('Gross monthly pay', '40000');
+    advanceFrames();
 
     const topBand = 'K3,000 × 39.5% = K1,185.00';
     expect(screen.getByLabelText(topBand)).toHaveTextContent(topBand);
@@ -116,6 +118,7 @@ describe('sources', () => {
 test('the next tool opens with the latest result filled in', async () => {
   await openCalculator('paye', { grossPay: '10000' });
   typeInto('Gross monthly pay', '40000');
+  advanceFrames();
 
   pressButton(/See how much you could borrow/);
 

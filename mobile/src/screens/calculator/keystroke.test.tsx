@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
-import { openCalculator, pressButton, typeInto } from '../../../test-support/calculator-screen';
+import {
+  advanceFrames,
+  openCalculator,
+  pressButton,
+  typeInto,
+} from '../../../test-support/calculator-screen';
 import { SAMPLE_INPUTS } from '../../../test-support/sample-inputs';
 import { Text } from '../../design-system';
 import { SETTLE_DELAY_MS } from '../../hooks/use-settled-announcement';
@@ -21,6 +26,7 @@ function setKeyboardVisible(isVisible) {
 function recordRenderedTexts(action) {
   Text.mockClear();
   action();
+  advanceFrames();
   return Text.mock.calls.map(([{ children }]) => children);
 }
 
@@ -31,6 +37,17 @@ afterEach(async () => {
 });
 
 describe('renders', () => {
+  test('the card changes with the keystroke, and the breakdown after that frame', async () => {
+    await openCalculator('paye', { grossPay: '10000' });
+
+    typeInto('Gross monthly pay', '40000');
+    expect(screen.getByTestId('result-card')).toHaveTextContent(/K25,237\.20/);
+    expect(screen.queryByText('K3,000 × 39.5%')).toBeNull();
+
+    advanceFrames();
+    expect(screen.getByText('K3,000 × 39.5%')).toBeOnTheScreen();
+  });
+
   test.each([
     {
       toolId: 'paye',
@@ -56,6 +73,7 @@ describe('renders', () => {
     const { toolId, label, texts, headline, unchangedTexts } = testCase;
     await openCalculator(toolId, SAMPLE_INPUTS[toolId]);
     typeInto(label, texts[0]);
+    advanceFrames();
     const staticTexts = [...unchangedTexts, 'K', 'More options', 'Sources', 'Share', 'Save'];
     staticTexts.forEach((text) => screen.getAllByText(text, { includeHiddenElements: true }));
 
