@@ -39,7 +39,7 @@ const fxRateSchema = v.object({
 
 export const latestRatesSchema = v.object({
   rows: v.pipe(v.array(fxRateSchema), v.nonEmpty()),
-  /** The feed's `fetchedAt`: the server time of its last import. */
+  /** The feed's `fetchedAt`: the server time of its last change to the latest rates. */
   importedAt: timestampSchema,
   etag: v.nullable(v.string()),
 });
@@ -80,15 +80,19 @@ export function getNewestDate({ rows }: LatestRates): string {
   return rows.reduce((newestDate, { date }) => (date > newestDate ? date : newestDate), '');
 }
 
-/** Orders by rate date, then by import time, so that a same-day correction counts as newer. */
+function isImportedAfter(rates: LatestRates, otherRates: LatestRates): boolean {
+  return Date.parse(rates.importedAt) > Date.parse(otherRates.importedAt);
+}
+
+/** A later import is never older, even with earlier dates: the feed has withdrawn a rate. */
 export function isOlderThan(rates: LatestRates, otherRates: LatestRates): boolean {
   const [date, otherDate] = [getNewestDate(rates), getNewestDate(otherRates)];
   return date === otherDate
-    ? Date.parse(rates.importedAt) < Date.parse(otherRates.importedAt)
-    : date < otherDate;
+    ? isImportedAfter(otherRates, rates)
+    : date < otherDate && !isImportedAfter(rates, otherRates);
 }
 
-/** Returns `incoming`, keeping each row of `cached` that `incoming` lacks or has an older date for. */
+/** Returns `incoming` unless it is older, keeping each row of `cached` that `incoming` lacks. */
 export function mergeLatestRates(
   cached: LatestRates | undefined,
   incoming: LatestRates,
@@ -99,11 +103,10 @@ export function mergeLatestRates(
   if (isOlderThan(incoming, cached)) {
     return cached;
   }
-  const rows = CURRENCIES.flatMap((currency) => {
-    const cachedRow = cached.rows.find(({ pair }) => pair === currency);
-    const row = incoming.rows.find(({ pair }) => pair === currency);
-    return (row && row.date >= (cachedRow?.date ?? '') ? row : cachedRow) ?? [];
-  });
+  const candidateRows = [...incoming.rows, ...cached.rows];
+  const rows = CURRENCIES.flatMap(
+    (currency) => candidateRows.find(({ pair }) => pair === currency) ?? [],
+  );
   return { ...incoming, rows };
 }
 

@@ -41,6 +41,12 @@ function getYearOfHistory(store: AppStore) {
   return selectHistoryEntry(store.getState(), 'USD', '1Y');
 }
 
+/** The reply after an operator has removed the rates of 2027-01-08. */
+const WITHDRAWAL_BODY = {
+  ...createLatestBody({ date: '2027-01-07', dollarRate: 19 }),
+  fetchedAt: '2027-01-08T15:00:00Z',
+};
+
 afterEach(() => jest.useRealTimers());
 
 describe('latest rates', () => {
@@ -110,6 +116,12 @@ describe('latest rates', () => {
     const { store } = await createStoreWithCache();
     await store.dispatch(receivePushedRates({ ...sameDayBody, fetchedAt: '2027-01-08T15:00:00Z' }));
     expect(getDollarRate(store)).toBe('30');
+  });
+
+  it('go back a day when the feed has withdrawn the newest rates', async () => {
+    const { services, store } = await createStoreWithCache();
+    await store.dispatch(receivePushedRates(WITHDRAWAL_BODY));
+    expect(getDollarRate(await createTestStore(services))).toBe('19');
   });
 
   it('keep a currency that a newer reply lacks', async () => {
@@ -197,6 +209,15 @@ describe('history', () => {
     });
     await store.dispatch(refreshHistoryIfStale('USD', '1Y'));
     expect(services.feed.getRequests('/fx/history')).toHaveLength(2);
+  });
+
+  it('loses the point of a withdrawn rate', async () => {
+    const { services, store } = await createStoreWithHistory();
+    const points = [['2027-01-07', 19]];
+    services.feed.setReply('/fx/history', { body: { pair: 'USD', points } });
+    await store.dispatch(receivePushedRates(WITHDRAWAL_BODY));
+    await store.dispatch(refreshHistoryIfStale('USD', '1Y'));
+    expect(getYearOfHistory(store).history?.points).toEqual(points);
   });
 
   it.each([

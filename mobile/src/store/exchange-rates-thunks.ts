@@ -19,6 +19,7 @@ import {
 import {
   exchangeRatesSlice,
   type RequestStatus,
+  selectCachedExchangeRates,
   selectHistoryEntry,
   selectLatestRates,
   selectLatestStatus,
@@ -133,11 +134,15 @@ function getLastDate(history: RateHistory | undefined): string {
   return history?.points.at(-1)?.[0] ?? '';
 }
 
-/** Returns the request's status, and the history to cache if `result` holds a usable one. */
+/**
+ * Returns the request's status, and the history to cache if `result` holds a usable one. It may end
+ * before `cached` only on `latestDate`, the date of the latest rate: the feed has withdrawn a rate.
+ */
 function interpretHistoryResult(
   result: FeedResult<v.InferOutput<typeof vFxHistory>>,
   currency: Currency,
   cached: RateHistory | undefined,
+  latestDate: string | undefined,
 ): { status: RequestStatus; history?: RateHistory } {
   if (result.status !== 'ok') {
     return { status: result.status === 'not-modified' ? 'succeeded' : 'failed' };
@@ -150,7 +155,7 @@ function interpretHistoryResult(
   const isUsable =
     body.pair === currency &&
     v.is(rateHistorySchema, history) &&
-    getLastDate(history) >= getLastDate(cached);
+    (getLastDate(history) >= getLastDate(cached) || getLastDate(history) === latestDate);
   return isUsable ? { status: 'succeeded', history } : { status: 'failed' };
 }
 
@@ -171,7 +176,8 @@ export function refreshHistory(currency: Currency, range: HistoryRange): AppThun
       maximumBytes: MAXIMUM_HISTORY_BYTES,
       etag: cached?.etag,
     });
-    const outcome = interpretHistoryResult(result, currency, cached);
+    const latestDate = selectCachedExchangeRates(getState())[currency]?.date;
+    const outcome = interpretHistoryResult(result, currency, cached, latestDate);
     dispatch(updateHistory({ key, ...outcome }));
     if (outcome.history) {
       await storage.write(key, outcome.history);

@@ -6,10 +6,10 @@ from decimal import Decimal
 
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import delete
-from werkzeug.utils import secure_filename
 
 from ngwee.clock import get_now
 from ngwee.extensions import db
+from ngwee.formatting import format_file_name
 from ngwee.fx.import_plan import apply_import, check_rate_file
 from ngwee.fx.importer.records import Rate, RateBatch, SkippedCell
 from ngwee.fx.models import RateImport
@@ -21,7 +21,6 @@ from ngwee.notifications import publish_event
 logger = logging.getLogger(__name__)
 
 IMPORT_PROGRESS_EVENT = "import_progress"
-MAX_FILE_NAME_LENGTH = 100
 PREVIEW_RETENTION = timedelta(days=7)
 
 
@@ -29,7 +28,7 @@ def create_import(file_name: str, content: bytes, actor: str) -> RateImport:
     """Check an upload and keep its rates for the preview, or raise `RateFileError`."""
     batch = check_rate_file(content)
     rate_import = RateImport(
-        file_name=secure_filename(file_name)[-MAX_FILE_NAME_LENGTH:] or "upload",
+        file_name=format_file_name(file_name),
         uploaded_by=actor,
         rates=[[row, currency, str(day), str(value)] for row, currency, day, value in batch.rates],
         skipped_cells=batch.skipped_cells,

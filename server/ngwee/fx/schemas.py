@@ -34,7 +34,7 @@ class FxLatestSchema(OpenSchema):
     fetched_at = fields.DateTime(
         required=True,
         data_key="fetchedAt",
-        metadata={"description": "When the server last stored one of these rates."},
+        metadata={"description": "When these rates last changed on the server."},
     )
     rates = fields.Nested(
         FxRatesSchema,

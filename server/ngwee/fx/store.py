@@ -103,10 +103,14 @@ def save_rates(rates: Sequence[tuple[RateKey, Decimal]], *, is_manual: bool) -> 
 
 
 def delete_rates(keys: Sequence[RateKey]) -> None:
-    if keys:
-        key_columns = tuple_(ExchangeRate.currency, ExchangeRate.day)
-        db.session.execute(delete(ExchangeRate).where(key_columns.in_(keys)))
-        _announce_change()
+    if not keys:
+        return
+    key_columns = tuple_(ExchangeRate.currency, ExchangeRate.day)
+    db.session.execute(delete(ExchangeRate).where(key_columns.in_(keys)))
+    # Phones accept earlier rate dates only with a later fetchedAt, which comes from stored_at.
+    for rate in list_newest_rates(count_per_currency=1):
+        rate.stored_at = get_now()
+    _announce_change()
 
 
 def _announce_change() -> None:

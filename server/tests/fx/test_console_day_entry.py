@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.console_client import get_text
@@ -63,6 +65,16 @@ def test_cleared_rate_is_removed_only_after_confirmation(console, import_lines):
     assert len(get_points(console, "USD")) == 1
     save_rates(console, {"is_confirmed": "y"}, warning_page)
     assert get_points(console, "USD") == []
+
+
+def test_removal_of_the_newest_rate_advances_fetched_at(console, import_lines, clock):
+    import_lines("2027-01-07,USD,22.4", "2027-01-08,USD,22.5")
+    clock.shift(timedelta(minutes=5))
+
+    save_rates(console, {"USD": "", "is_confirmed": "y"})
+
+    latest = console.get("/fx/latest").json
+    assert (latest["date"], latest["fetchedAt"]) == ("2027-01-07", "2027-01-11T08:05:00Z")
 
 
 @pytest.mark.parametrize(

@@ -2,13 +2,13 @@
 
 from zipfile import ZipFile
 
+from ngwee.formatting import format_megabytes
 from ngwee.fx.importer.records import RateFileError
 
-MEGABYTE = 1_000_000
-MAX_FILE_BYTES = 5 * MEGABYTE
+MAX_FILE_BYTES = 5_000_000
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 40
-MAX_UNPACKED_BYTES = 16 * MEGABYTE
+MAX_UNPACKED_BYTES = 16_000_000
 # openpyxl builds an object for each XML element of a row, of the styles and of the strings.
 MAX_SHEET_ELEMENT_COUNT = 400_000
 MAX_OTHER_ELEMENT_COUNT = 50_000
@@ -17,7 +17,7 @@ MAX_OTHER_ELEMENT_COUNT = 50_000
 def check_file_size(byte_count: int) -> None:
     if byte_count > MAX_FILE_BYTES:
         raise RateFileError(
-            f"The file is larger than the limit of {MAX_FILE_BYTES // MEGABYTE} MB."
+            f"The file is larger than the limit of {format_megabytes(MAX_FILE_BYTES)}."
         )
 
 
@@ -29,9 +29,8 @@ def check_row_count(row_count: int) -> None:
 def check_workbook_size(archive: ZipFile) -> None:
     # `zipfile` never reads a member past its declared size.
     if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
-        raise RateFileError(
-            f"The workbook unpacks to more than the limit of {MAX_UNPACKED_BYTES // MEGABYTE} MB."
-        )
+        limit = format_megabytes(MAX_UNPACKED_BYTES)
+        raise RateFileError(f"The workbook unpacks to more than the limit of {limit}.")
     sheet_element_count = other_element_count = 0
     for member in archive.infolist():
         content = archive.read(member)

@@ -13,9 +13,10 @@
   {{ ui.button("Open", "secondary") }}
 </form>
 {% if form %}
-{% call ui.post_form(class_name="card stack narrow", warns_on_leave=true) %}
+{% call ui.post_form(class_name="stack narrow", warns_on_leave=true) %}
+<div class="card stack">
   <h2>Rates for {{ picker.date.data.strftime("%A") }} {{ picker.date.data | date }}</h2>
-  <p class="secondary">Kwacha for one unit. Leave a currency empty if it has no rate for this day.</p>
+  <p class="secondary">Kwacha for one unit. Leave a currency empty if it has no rate for this day. Emptying one removes its rate.</p>
   {{ ui.form_errors(form) }}
   {% if warnings %}
   {% call ui.notice("warning") %}
@@ -28,12 +29,13 @@
     {% for currency, previous in previous_rates.items() %}
     <div class="field">
       {{ ui.field(form[currency], prefix="K", inputmode="decimal", autocomplete="off") }}
-      {% if previous %}<p class="caption">K{{ previous.zmw_per_unit }} on {{ previous.day | date }}</p>{% endif %}
+      {% if previous %}<p class="caption">Before: K{{ previous.zmw_per_unit }} on <a href="{{ url_for('.edit_day', date=previous.day) }}">{{ previous.day | date }}</a></p>{% endif %}
       {{ form["original_" ~ currency]() }}
     </div>
     {% endfor %}
   </div>
-  {{ ui.button("Save rates") }}
+</div>
+<div class="submit-bar">{{ ui.button("Save rates") }}</div>
 {% endcall %}
 {% endif %}
 {% endblock %}

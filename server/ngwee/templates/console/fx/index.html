@@ -6,11 +6,6 @@
 {% block content %}
 <div class="columns">
   <section class="stack">
-    {{ ui.section_header("On phones now") }}
-    {% include "console/fx/_rate_ages.html" %}
-    <a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter rates by hand</a>
-  </section>
-  <section class="stack">
     {{ ui.section_header("Upload a file") }}
     {% call ui.post_form(class_name="card stack", has_file=true) %}
       <p class="secondary">Choose the Bank of Zambia's workbook of average exchange rates, just as you downloaded it. You see what would change before anything is saved.</p>
@@ -18,6 +13,11 @@
       {{ ui.button("Check the file", icon_name="arrow-up-tray") }}
       <p class="caption">The workbook has no yuan: enter it by hand, or upload a file with the columns <code>date,currency,zmw_per_unit</code>. Up to {{ limits.MAX_FILE_BYTES | megabytes }} and {{ limits.MAX_ROW_COUNT | counted("row") }}.</p>
     {% endcall %}
+    <a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter or correct rates by hand</a>
+  </section>
+  <section class="stack">
+    {{ ui.section_header("On phones now") }}
+    {% include "console/fx/_rate_ages.html" %}
   </section>
 </div>
 {% if recent_imports %}
