@@ -1,10 +1,12 @@
 from datetime import UTC, datetime
+from functools import partial
 
 import flask_migrate
 import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
+from werkzeug.security import generate_password_hash
 
 from ngwee import create_app
 from ngwee.audit import CLI_ACTOR
@@ -15,6 +17,12 @@ from tests.databases import build_test_settings, create_temporary_database
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def use_fast_password_hash(monkeypatch):
+    generate_fast_hash = partial(generate_password_hash, method="pbkdf2:sha256:1")
+    monkeypatch.setattr("ngwee.operators.accounts.generate_password_hash", generate_fast_hash)
 
 
 @pytest.fixture(scope="session")

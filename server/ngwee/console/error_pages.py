@@ -11,11 +11,11 @@ from ngwee.formatting import format_megabytes
 ERROR_TEXTS = {
     400: ("exclamation-circle", "That request didn’t work", "Go back, reload and try again."),
     404: ("magnifying-glass", "Page not found", "Check the address, or start from the overview."),
-    409: ("arrows-right-left", "This changed meanwhile", "Go back, reload and try again."),
+    409: ("arrows-right-left", "Not saved", "The figures have changed. Go back and reload."),
     413: ("scale", "That is too large", "Nothing was saved. Go back and send less text."),
     429: ("clock", "Too many attempts", "Wait 15 minutes, then try again."),
     500: ("wrench-screwdriver", "Something went wrong", "The fault is logged. Try again."),
-    503: ("signal-slash", "Temporarily unavailable", "Wait a minute, then reload this page."),
+    503: ("signal-slash", "Temporarily unavailable", "Wait a minute, then try again."),
 }
 
 
@@ -29,5 +29,11 @@ def render_error_page(error: HTTPException) -> Response:
     elif status_code == 413 and (upload_limit := get_upload_limit()):
         title = "That file is too large"
         message = f"The limit is {format_megabytes(upload_limit)}. Go back and pick a smaller file."
-    page = render_template("console/error.html", icon_name=icon_name, title=title, message=message)
+    page = render_template(
+        "console/error.html",
+        icon_name=icon_name,
+        title=title,
+        message=message,
+        status_code=status_code,
+    )
     return make_response(page, status_code)

@@ -14,6 +14,8 @@ from ngwee.console.forms import render_form_page
 from ngwee.extensions import hash_rate_limit_key, limiter
 from ngwee.operators import accounts
 from ngwee.operators.forms import ChangePasswordForm, EmailForm, NewPasswordForm, SignInForm
+from ngwee.operators.known_browser import find_browser_id, set_browser_cookie
+from ngwee.operators.models import Operator
 from ngwee.operators.password_reset import (
     RESET_LIFETIME_MINUTES,
     lock_operator_by_token,
@@ -29,8 +31,21 @@ CONSOLE_PATH_PATTERN = re.compile(rf"{CONSOLE_PREFIX}/[\w\-./?=&%]*", re.ASCII)
 blueprint = Blueprint("accounts", __name__, url_prefix=CONSOLE_PREFIX)
 
 
+def _get_submitted_email() -> str:
+    return accounts.normalize_email(request.form.get("email"))
+
+
 def _get_submitted_email_key() -> str:
-    return hash_rate_limit_key(accounts.normalize_email(request.form.get("email")))
+    return hash_rate_limit_key(_get_submitted_email())
+
+
+def _is_known_browser() -> bool:
+    return find_browser_id(_get_submitted_email()) is not None
+
+
+def _get_attempt_key() -> str:
+    """A known browser has its own count. All other browsers share the account's."""
+    return find_browser_id(_get_submitted_email()) or _get_submitted_email_key()
 
 
 def _get_operator_key() -> str:
@@ -43,8 +58,10 @@ def _is_rejected(response: Response) -> bool:
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
 @allow_anonymous
-@limiter.limit(CLIENT_FAILURE_LIMIT, methods=["POST"], deduct_when=_is_rejected)
-@limiter.limit(ACCOUNT_FAILURE_LIMIT, key_func=_get_submitted_email_key, methods=["POST"])
+@limiter.limit(
+    CLIENT_FAILURE_LIMIT, methods=["POST"], deduct_when=_is_rejected, exempt_when=_is_known_browser
+)
+@limiter.limit(ACCOUNT_FAILURE_LIMIT, key_func=_get_attempt_key, methods=["POST"])
 def sign_in() -> ResponseReturnValue:
     if current_user.is_authenticated:
         return _redirect_to_next_page()
@@ -55,7 +72,7 @@ def sign_in() -> ResponseReturnValue:
             _clear_attempt_counts()
             session.clear()
             login_user(operator_session)
-            return _redirect_to_next_page()
+            return set_browser_cookie(_redirect_to_next_page(), operator_session.operator.email)
         form.form_errors.append("That email and password don’t match an account.")
     return render_form_page("console/accounts/sign_in.html", form)
 
@@ -63,7 +80,7 @@ def sign_in() -> ResponseReturnValue:
 def _clear_attempt_counts() -> None:
     """Attempts on an account are counted before they run, so concurrent guesses count too."""
     for request_limit in limiter.current_limits:
-        if _get_submitted_email_key() in request_limit.request_args:
+        if _get_attempt_key() in request_limit.request_args:
             limiter.limiter.clear(request_limit.limit, *request_limit.request_args)
 
 
@@ -114,8 +131,7 @@ def reset_password() -> ResponseReturnValue:
     form = NewPasswordForm()
     if not form.validate_on_submit():
         return render_form_page("console/accounts/reset_password.html", form)
-    accounts.set_password(operator, form.new_password.data or "", actor=operator.email)
-    return _redirect_signed_out("Your password is changed. Sign in with the new one.")
+    return _save_password(operator, form)
 
 
 @blueprint.route("/account", methods=["GET", "POST"])
@@ -126,6 +142,10 @@ def change_password() -> ResponseReturnValue:
     form = ChangePasswordForm()
     if not form.validate_on_submit():
         return render_form_page("console/accounts/account.html", form)
-    operator = get_current_operator()
+    return _save_password(get_current_operator(), form)
+
+
+def _save_password(operator: Operator, form: NewPasswordForm) -> Response:
     accounts.set_password(operator, form.new_password.data or "", actor=operator.email)
-    return _redirect_signed_out("Your password is changed. Sign in with the new one.")
+    response = _redirect_signed_out("Your password is changed. Sign in with the new one.")
+    return set_browser_cookie(response, operator.email)

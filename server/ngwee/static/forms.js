@@ -12,6 +12,7 @@ function checkFileSize(input) {
 
 document.addEventListener('input', ({ target }) => {
   if (target.form) target.form.dataset.isEdited = 'true';
+  if (target.closest('.options')) document.querySelector('.cited-sources')?.remove();
   if (target.dataset.maxBytes) checkFileSize(target);
 });
 
@@ -24,6 +25,12 @@ document.addEventListener('submit', (event) => {
     (!confirmation || window.confirm(confirmation));
   if (isAllowed) form.ariaBusy = 'true';
   else event.preventDefault();
+});
+
+// Going back, unlike following the link, restores what was typed.
+document.querySelector('[data-goes-back]')?.addEventListener('click', (event) => {
+  event.preventDefault();
+  history.back();
 });
 
 window.addEventListener('beforeunload', (event) => {

@@ -60,12 +60,54 @@ def test_control_character_in_an_address_is_a_field_error(client):
     assert client.sign_in(email="a\x00@example.org").status_code == 422
 
 
-def test_five_failures_block_an_account_from_every_client(app, console, client):
+def test_five_failures_block_an_account_from_every_unknown_browser(app, console, client):
     for index in range(5):
         client.environ_base["REMOTE_ADDR"] = f"192.0.2.{index}"
         client.sign_in(password="wrong")
 
     assert app.test_client().sign_in().status_code == 429
+
+
+def exhaust_sign_in_attempts(client, email=OPERATOR_EMAIL):
+    for _ in range(5):
+        client.sign_in(email, password="wrong")
+
+
+def sign_out(client):
+    client.submit_form(client.get("/console/more"), "Sign out")
+
+
+def test_failures_elsewhere_do_not_block_a_known_browser(console, client):
+    sign_out(console)
+    exhaust_sign_in_attempts(client)
+
+    console.sign_in()
+
+    assert console.is_signed_in()
+
+
+def test_password_reset_lets_a_new_browser_past_a_block(app, console, client):
+    exhaust_sign_in_attempts(app.test_client())
+    _page, [link] = request_reset(client)
+
+    client.submit_form(client.get(link), "Change password", NEW_PASSWORD_VALUES)
+    client.sign_in(password=NEW_PASSWORD)
+
+    assert client.is_signed_in()
+
+
+def test_known_browser_is_blocked_by_its_own_failures(console):
+    sign_out(console)
+    exhaust_sign_in_attempts(console)
+
+    assert console.sign_in().status_code == 429
+
+
+def test_browser_is_known_for_one_account_only(console, client):
+    sign_out(console)
+    exhaust_sign_in_attempts(client, "colleague@example.org")
+
+    assert console.sign_in("colleague@example.org").status_code == 429
 
 
 def test_concurrent_guesses_are_throttled_too(app, console):
@@ -81,8 +123,7 @@ def test_successful_sign_ins_are_not_throttled(app, console):
 
 
 def test_block_ends_after_15_minutes(console, client, clock):
-    for _ in range(6):
-        client.sign_in(password="wrong")
+    exhaust_sign_in_attempts(client)
     clock.shift(timedelta(minutes=15, seconds=1))
 
     client.sign_in()
@@ -100,7 +141,7 @@ def test_copied_cookie_is_useless_after_sign_out(console, client):
     client.set_cookie("ngwee-session", console.get_cookie("ngwee-session").value)
     assert client.is_signed_in()
 
-    console.submit_form(console.get("/console/more"), "Sign out")
+    sign_out(console)
 
     assert not client.is_signed_in()
 
