@@ -1,12 +1,11 @@
 """The dashboard, the audit log and the pages of the console's shell."""
 
-import fontpkg
-from flask import Blueprint, Response, render_template, send_file
+from flask import Blueprint, render_template
 from sqlalchemy import select
 
 from ngwee.audiences import CONSOLE_PREFIX
 from ngwee.audit import AuditEvent
-from ngwee.console.access import allow_anonymous, get_current_operator
+from ngwee.console.access import get_current_operator
 from ngwee.console.pagination import paginate_rows
 from ngwee.crash_reports.store import list_crash_causes
 from ngwee.rate_packs.drafts import load_open_workspace
@@ -15,7 +14,6 @@ from ngwee.rate_packs.review_status import list_stale_tables
 from ngwee.rate_packs.scheduling import list_scheduled_workspaces
 
 DASHBOARD_CAUSE_COUNT = 3
-FONT_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
 
 blueprint = Blueprint("console", __name__, url_prefix=CONSOLE_PREFIX)
 
@@ -43,9 +41,3 @@ def list_audit_events() -> str:
 @blueprint.get("/more")
 def list_more_sections() -> str:
     return render_template("console/more.html")
-
-
-@blueprint.get("/fonts/inter.ttf")
-@allow_anonymous
-def get_font() -> Response:
-    return send_file(fontpkg.path("inter"), mimetype="font/ttf", max_age=FONT_MAX_AGE_SECONDS)

@@ -1,4 +1,4 @@
-/* Lists, tables, differences and photos. */
+/* Lists, differences and photos. */
 .card.list {
   padding: 0;
   overflow: hidden;
@@ -56,50 +56,6 @@ a.row:is(:hover, :active),
   flex-wrap: wrap;
   align-items: center;
   gap: 6px;
-}
-
-.table-scroll {
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
-  overflow-wrap: normal;
-}
-
-th,
-td {
-  padding: 10px 8px;
-  text-align: left;
-}
-
-:is(th, td):first-child {
-  padding-left: 0;
-}
-
-:is(th, td):last-child {
-  padding-right: 0;
-}
-
-th {
-  font-weight: 600;
-}
-
-thead th {
-  padding-top: 0;
-  color: var(--text-secondary);
-  font-size: 0.8125rem;
-}
-
-tbody tr {
-  border-top: 1px solid var(--border);
-}
-
-.numeric {
-  text-align: right;
-  white-space: nowrap;
 }
 
 .difference {

@@ -1,10 +1,4 @@
 /* The app's design tokens, and element defaults. */
-@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url('../fonts/inter.ttf') format('truetype');
-}
 :root {
   --background: #f6f8f7;
   --surface: #ffffff;
@@ -99,8 +93,7 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    400 0.9375rem/1.45 Inter,
-    system-ui,
+    400 0.9375rem/1.45 system-ui,
     sans-serif;
   overflow-wrap: anywhere;
   accent-color: var(--primary);

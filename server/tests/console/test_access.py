@@ -6,7 +6,6 @@ from tests.console_client import OPERATOR_EMAIL, OPERATOR_PASSWORD, get_text, pa
 
 ANONYMOUS_ENDPOINTS = {
     "static",
-    "console.get_font",
     "accounts.sign_in",
     "accounts.request_password_reset",
     "accounts.reset_password",
@@ -92,7 +91,7 @@ def test_every_asset_of_a_page_comes_from_the_server(client):
     page = parse_page(client.get("/console/sign-in"))
     paths = [element.get("href") or element["src"] for element in page.select("link, [src]")]
 
-    for path in [*paths, "/console/fonts/inter.ttf"]:
+    for path in paths:
         assert path.startswith("/console/")
         with client.get(path) as response:
             assert response.status_code == 200
