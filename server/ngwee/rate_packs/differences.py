@@ -1,13 +1,12 @@
 """The difference between two packs, with the changes that look like typing slips marked."""
 
 import json
+import math
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import timedelta
 from itertools import zip_longest
 from typing import Any
 
-from ngwee.clock import get_today
 from ngwee.formatting import format_date
 from ngwee.rate_packs import figures
 from ngwee.rate_packs.models import JsonObject
@@ -20,9 +19,9 @@ from ngwee.rate_packs.revisions import (
     list_revision_dates,
     list_revisions,
 )
+from ngwee.rate_packs.slips import find_date_slip, find_slip
+from ngwee.schema_fields import is_iso_date
 
-SLIP_RATIO = 1.5
-SLIP_LEAD_TIME = timedelta(days=366)
 MAX_VALUE_LENGTH = 300
 FIELD_LABELS = {
     "asOf": "Date of the figure",
@@ -80,21 +79,15 @@ def compare_parts(old_parts: Parts, new_parts: Parts) -> list[PartDifference]:
     ]
 
 
-def find_slip(old_value: Any, new_value: Any) -> str | None:
-    """Return a warning if two numbers differ by a factor of SLIP_RATIO or more."""
-    are_numbers = all(isinstance(value, int | float) for value in (old_value, new_value))
-    if not are_numbers or old_value == new_value:
-        return None
-    if old_value == 0 or new_value == 0:
-        return "It was zero before." if old_value == 0 else "It drops to zero."
-    ratio = new_value / old_value
-    if ratio < 0:
-        return "Its sign changes."
-    if ratio >= SLIP_RATIO:
-        return f"That is {figures.format_number(round(min(ratio, 1e9), 1))} times the last figure."
-    if ratio <= 1 / SLIP_RATIO:
-        return f"That is {min(1 - ratio, 0.99):.0%} below the last figure."
-    return None
+def _pair_rows(
+    old_rows: list[JsonObject], new_rows: list[JsonObject]
+) -> list[tuple[JsonObject, JsonObject]]:
+    """Pair by index or, if a band was added or removed, by `to`. A missing row is empty."""
+    if len(old_rows) == len(new_rows):
+        return list(zip(old_rows, new_rows, strict=True))
+    old_by_bound, new_by_bound = ({r["to"]: r for r in rows} for rows in (old_rows, new_rows))
+    bounds = sorted(old_by_bound | new_by_bound, key=lambda bound: bound or math.inf)
+    return [(old_by_bound.get(bound, {}), new_by_bound.get(bound, {})) for bound in bounds]
 
 
 def _extract_excerpts(old_text: str | None, new_text: str | None) -> tuple[str | None, str | None]:
@@ -151,8 +144,8 @@ class _Comparer:
             yield DifferenceGroup("Table details", settings)
 
     def _compare_on_day(self, old: JsonObject, new: JsonObject, day: str) -> Iterator[Difference]:
-        if day > (get_today() + SLIP_LEAD_TIME).isoformat() and day in list_revision_dates(new):
-            yield Difference("Applies from", None, format_date(day), "That is over a year away.")
+        if day in list_revision_dates(new) and (slip_warning := find_date_slip(day)):
+            yield Difference("Applies from", None, format_date(day), slip_warning)
         old_revision, new_revision = (find_revision(t, day) or {"rows": []} for t in (old, new))
         yield from self._compare_rows(new, old_revision["rows"], new_revision["rows"])
         yield from self._compare_fields(old_revision, new_revision, ("asOf", "rows"))
@@ -162,9 +155,10 @@ class _Comparer:
     ) -> Iterator[Difference]:
         old_groups, new_groups = group_rows(old_rows), group_rows(new_rows)
         for key in new_groups | old_groups:
-            for (_, old_row), (_, new_row) in zip_longest(
-                old_groups.get(key, []), new_groups.get(key, []), fillvalue=(0, {})
-            ):
+            old_scale, new_scale = (
+                [row for _, row in groups.get(key, [])] for groups in (old_groups, new_groups)
+            )
+            for old_row, new_row in _pair_rows(old_scale, new_scale):
                 yield from self._compare_row(table, old_row, new_row)
 
     def _compare_row(
@@ -235,6 +229,8 @@ class _Comparer:
             return None
         if name == "sourceIds" and isinstance(value, list):
             value = "; ".join(self.source_names.get(str(item), str(item)) for item in value)
+        if is_iso_date(value):
+            return format_date(value)
         text = value if isinstance(value, str) else json.dumps(value, ensure_ascii=False)
         if name == "verificationStatus":
             return figures.STATUS_LABELS.get(text, text)

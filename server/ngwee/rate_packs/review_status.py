@@ -7,6 +7,7 @@ from ngwee.clock import get_today
 from ngwee.formatting import format_date
 from ngwee.rate_packs.models import JsonObject
 from ngwee.rate_packs.queries import find_latest_pack
+from ngwee.rate_packs.revisions import find_revision
 
 
 @dataclass(frozen=True)
@@ -20,7 +21,8 @@ class StaleTable:
 def check_staleness(table: JsonObject, today: date) -> StaleTable | None:
     """Return why `table` is past its `validUntil` or its `reviewIntervalDays`, if it is."""
     valid_until = table.get("validUntil")
-    if valid_until and valid_until < today.isoformat():
+    revision = find_revision(table, today.isoformat()) or table
+    if valid_until and revision["asOf"] <= valid_until < today.isoformat():
         reason = f"Expired on {format_date(valid_until)}"
         return StaleTable(table["id"], table["title"], reason, is_expired=True)
     age_days = (today - date.fromisoformat(table["asOf"])).days

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
+from typing import Any
 
 from ngwee.clock import format_timestamp, get_now, get_today
 from ngwee.rate_packs.compatibility import validate_compatibility
@@ -13,10 +14,12 @@ from ngwee.rate_packs.parts import (
     get_part_title,
     join_parts,
     list_changed_keys,
+    split_part_key,
     summarize_changes,
 )
 from ngwee.rate_packs.problems import InvalidPackError
 from ngwee.rate_packs.queries import find_latest_pack, load_parts
+from ngwee.rate_packs.revisions import list_revisions
 from ngwee.rate_packs.schemas import SCHEMA_VERSION
 from ngwee.rate_packs.validation import validate_pack
 
@@ -74,6 +77,14 @@ class Workspace:
         """The first day on which the draft may be published."""
         return max(get_today(), (self.draft and self.draft.earliest_date) or date.min)
 
+    def find_changed_period(self, part_key: str) -> str | None:
+        """Return the newest revision date or indicator period that the draft adds or changes."""
+        published_entries, entries = (
+            _index_dated_entries(part_key, parts.get(part_key))
+            for parts in (self.published_parts, self.parts)
+        )
+        return max((p for p in entries if entries[p] != published_entries.get(p)), default=None)
+
     def build_pack(self, day: date, parts: Parts | None = None) -> JsonObject:
         """Return the draft, or `parts`, as the pack for `day`, or raise InvalidPackError."""
         pack = {
@@ -106,6 +117,13 @@ class Workspace:
         if int(sequence) >= MAX_DAILY_SEQUENCE:
             raise InvalidPackError(f"At most {MAX_DAILY_SEQUENCE} packs can be published a day.")
         return f"{prefix}.{int(sequence) + 1:02}"
+
+
+def _index_dated_entries(part_key: str, value: Any) -> dict[str, JsonObject]:
+    part_type, _name = split_part_key(part_key)
+    if value and part_type == "table":
+        return {revision["asOf"]: revision for revision in list_revisions(value)}
+    return {point["period"]: point for point in value} if value and part_type == "indicator" else {}
 
 
 def load_workspace(draft: PackDraft | None) -> Workspace:

@@ -160,6 +160,14 @@ legend {
   padding: 15px 11px;
 }
 
+.band-options:not([open]) {
+  margin-bottom: -12px;
+}
+
+.band-options > p {
+  margin-top: 8px;
+}
+
 .segmented {
   display: flex;
   padding: 4px;
@@ -208,6 +216,14 @@ form:has([name='timing'][value='later']:checked) .when-immediate {
 
 .options[open] {
   margin-bottom: 0;
+}
+
+.cited-sources {
+  margin-top: -12px;
+}
+
+.options[open] + .cited-sources {
+  display: none;
 }
 
 .checklist {

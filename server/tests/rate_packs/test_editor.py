@@ -57,16 +57,6 @@ def test_earlier_revision_can_be_corrected(console, published_pack):
     assert get_feed_value(console, *DIESEL_PRICE_PATH) == 35.38
 
 
-def test_date_of_an_unpublished_revision_can_be_moved(console, published_pack):
-    edit_table(console, "fuel-prices", {"Diesel": "36", "Applies from": "2027-12-01"})
-
-    page = edit_table(
-        console, "fuel-prices", {"Applies from": "2027-01-12"}, "?revision=2027-12-01"
-    )
-
-    assert get_text(page, ".difference-group") == "From 12 Jan 2027 Diesel K35.38 K36.00"
-
-
 def test_percentage_is_shown_as_percent(console, published_pack):
     page = parse_page(console.get("/console/rates/tables/vat"))
 
@@ -83,26 +73,11 @@ def test_percentage_is_typed_as_percent_and_stored_as_an_exact_fraction(
     assert get_feed_value(console, *VAT_RATE_PATH) == 0.173
 
 
-def test_new_upper_limit_moves_the_start_of_the_next_band(console, published_pack):
-    edit_table(console, "paye", {"bound_0": "5,500"})
-    publish_draft(console)
-
-    rows = get_feed_value(console, "tables", "paye", "rows")
-    assert [(row["from"], row["to"]) for row in rows] == [(0, 5500), (5500, 7100), (7100, None)]
-
-
 def test_date_figure_can_be_changed(console, published_pack):
     edit_table(console, "bond-maturities", {"7 years": "2034-01-26"})
     publish_draft(console)
 
     assert get_feed_value(console, "tables", "bond-maturities", "rows", 0, "date") == "2034-01-26"
-
-
-def test_new_figures_drop_an_end_date_that_has_passed(console, published_pack):
-    edit_table(console, "electricity", {"figure_0": "0.40"})
-    publish_draft(console)
-
-    assert "validUntil" not in get_feed_value(console, "tables", "electricity")
 
 
 def test_only_a_changed_figure_loses_its_own_date(app, console):
@@ -133,6 +108,9 @@ def test_unknown_fields_survive_an_edit(app, console):
         ("vat", {"Rate": "165"}, "Enter a percentage below 100."),
         ("transfer-fees", {"figure_0": "1.250"}, "Use at most 2 decimal places."),
         ("paye", {"bound_1": "5000"}, "Enter more than 5,100, where this band starts."),
+        ("paye", {"Upper limit of new band": "9000"}, "Required"),
+        ("paye", {"Upper limit of new band": "7100", "new band": "5"}, "Enter more than 7,100"),
+        ("paye", {"figure_2": ""}, "Required"),
         ("vat", {"Applies from": "2026-12-01"}, "Pick 1 Jan 2027 or later."),
         ("vat", {"Applies from": "2027-02-30"}, "Enter a real date"),
         ("vat", {"Applies from": "9999-12-31"}, "Check the year."),

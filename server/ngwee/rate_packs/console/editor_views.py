@@ -18,7 +18,7 @@ from ngwee.rate_packs.models import JsonObject
 from ngwee.rate_packs.parts import compute_fingerprint, join_parts
 from ngwee.rate_packs.problems import InvalidPackError
 from ngwee.rate_packs.review_status import check_staleness
-from ngwee.rate_packs.revisions import SCALE_KINDS, group_rows, list_revision_dates, list_revisions
+from ngwee.rate_packs.revisions import SCALE_KINDS, list_revision_dates, list_revisions
 
 # Tables that are reviewed at least this often are listed first.
 FREQUENT_REVIEW_DAYS = 92
@@ -68,13 +68,13 @@ def edit_table(table_id: str) -> ResponseReturnValue:
     revision_date = request.args.get("revision", table["asOf"])
     revision = next((item for item in revisions if item["asOf"] == revision_date), None)
     published_table = workspace.published_parts.get(part_key)
+    published_dates = list_revision_dates(published_table) if published_table else []
     form = create_table_form(
         table,
         revision or abort(404),
         workspace.sources,
         is_correction="revision" in request.args,
-        is_published=revision_date
-        in (list_revision_dates(published_table) if published_table else []),
+        is_published=revision_date in published_dates,
     )
     if _validate_submission(form, table) and _save(form, part_key, form.build_table()):
         return redirect(url_for("drafts.review_draft"))
@@ -84,7 +84,7 @@ def edit_table(table_id: str) -> ResponseReturnValue:
         table,
         table=table,
         revisions=revisions,
-        scales=group_rows(form.revision["rows"]) if table["kind"] in SCALE_KINDS else None,
+        has_scales=table["kind"] in SCALE_KINDS,
         is_in_draft=part_key in workspace.changed_keys,
         stale_table=check_staleness(table, get_today()),
         today=get_today().isoformat(),

@@ -32,14 +32,14 @@ def list_packs() -> str:
 @blueprint.get("/<version>")
 def show_pack(version: str) -> str:
     pack = db.get_or_404(PublishedPack, version)
-    previous_parts = queries.load_parts(queries.find_previous_pack(version))
+    previous_pack = queries.find_previous_pack(version)
+    previous_parts, parts = queries.load_parts(previous_pack), queries.load_parts(pack)
     return render_template(
         "console/packs/pack.html",
         pack=pack,
+        previous_pack=previous_pack,
         is_latest=pack is queries.find_latest_pack(),
-        differences=compare_parts(previous_parts, queries.load_parts(pack))
-        if previous_parts
-        else [],
+        differences=compare_parts(previous_parts, parts) if previous_pack else [],
     )
 
 

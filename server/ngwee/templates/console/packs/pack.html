@@ -21,6 +21,9 @@
     {% if not is_latest %}
     {{ ui.post_button(url_for("packs.start_rollback", version=pack.version), "Roll back to this pack", icon_name="arrow-uturn-left") }}
     <p class="caption">A rollback publishes these figures again under a new version. You review it first.</p>
+    {% elif previous_pack %}
+    {{ ui.post_button(url_for("packs.start_rollback", version=previous_pack.version), "Undo this publication", icon_name="arrow-uturn-left") }}
+    <p class="caption">This brings back the figures of {{ previous_pack.version }}. You review them first.</p>
     {% endif %}
   </div>
 </div>

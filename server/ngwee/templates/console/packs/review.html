@@ -38,10 +38,11 @@
       </div>
       {% else %}
       <div class="button-row">
+        {% set period = workspace.find_changed_period(part.part_key) %}
         {% if part_type == "table" and workspace.parts[part.part_key] %}
-        <a class="button" href="{{ url_for('tables.edit_table', table_id=name, revision=workspace.parts[part.part_key].asOf) }}">Edit</a>
+        <a class="button" href="{{ url_for('tables.edit_table', table_id=name, revision=period or workspace.parts[part.part_key].asOf) }}">Edit</a>
         {% elif part_type == "indicator" and workspace.parts[part.part_key] %}
-        <a class="button" href="{{ url_for('tables.edit_indicator', name=name, period=workspace.parts[part.part_key][-1].period) }}">Edit</a>
+        <a class="button" href="{{ url_for('tables.edit_indicator', name=name, period=period) }}">Edit</a>
         {% endif %}
         {% if workspace.published_pack %}{{ resolve_button(part, "Undo", "undo", "Undo your change to " ~ part.title ~ "?") }}{% endif %}
       </div>

@@ -4,12 +4,19 @@
 {% block back %}{{ ui.back_link(url_for("tables.list_tables"), "Rates and fees") }}{% endblock %}
 {% block actions %}{% if stale_table %}<span>{{ packs.staleness_pill(stale_table) }}</span>{% endif %}{% endblock %}
 {% block subtitle %}
-{%- if form.is_movable %}Your draft’s figures from{% elif form.revision.asOf > today %}Figures that start on{% elif form.next_revision_date %}Figures of{% else %}Figures in force since{% endif %} {{ form.revision.asOf | date }}
+{%- if form.revision.asOf > today %}Figures that start on{% elif form.is_movable %}Your draft’s figures from{% elif form.next_revision_date %}Figures of{% else %}Figures in force since{% endif %} {{ form.revision.asOf | date }}
 {%- endblock %}
 
 {% block content %}
 {% macro figure_field(index) %}
 {{ ui.field(form.get_figure_field(index), prefix="K" if table.unit in ("price", "kwacha"), suffix="%" if table.unit == "percent") }}
+{% endmacro %}
+
+{% macro band_fields(index) %}
+<div class="band">
+  {% if form.get_bound_field(index) %}{{ ui.field(form.get_bound_field(index)) }}{% else %}<p class="secondary">No limit</p>{% endif %}
+  {{ figure_field(index) }}
+</div>
 {% endmacro %}
 
 {% macro revision_row(revision) %}
@@ -22,18 +29,19 @@
 <div class="columns">
   {% call ui.post_form(warns_on_leave=true) %}
     {{ form.fingerprint }}
-    {% if scales %}
-    {% for scale in scales.values() %}
+    {% if has_scales %}
+    {% for scale in form.row_groups %}
+    {% set blank_index = scale[-1][0] %}
     <div class="card">
       <fieldset class="scale">
         {% if figures.get_row_label(scale[0][1]) %}<legend>{{ figures.get_row_label(scale[0][1]) }}</legend>{% endif %}
         <div class="band caption" aria-hidden="true"><strong>Up to</strong><strong>{{ figures.FIGURE_LABELS[table.unit] }}</strong></div>
-        {% for index, row in scale %}
-        <div class="band">
-          {% if form.get_bound_field(index) %}{{ ui.field(form.get_bound_field(index)) }}{% else %}<p class="secondary">No limit</p>{% endif %}
-          {{ figure_field(index) }}
-        </div>
-        {% endfor %}
+        {% for index, row in scale[:-1] %}{{ band_fields(index) }}{% endfor %}
+        <details class="band-options" {% if not form.is_band_empty(blank_index) %}open{% endif %}>
+          <summary>Add or remove a band {{ icon("chevron-down", 16) }}</summary>
+          {{ band_fields(blank_index) }}
+          <p class="caption">Type a new band here, and it is put in order. To remove a band, empty both of its boxes.</p>
+        </details>
       </fieldset>
     </div>
     {% endfor %}
@@ -43,20 +51,26 @@
     </div>
     {% endif %}
     <div class="card stack">
-      {{ ui.field(form.as_of) }}
-      <p class="caption">
-        {% if form.is_movable %}
-        The first day on which these figures apply.
-        {% else %}
-        A later date adds new figures and keeps the old ones as history. To correct a mistake, pick {{ form.revision.asOf | date }}.
-        {% if stale_table %}If you checked and nothing has changed, save as it is.{% endif %}
-        {% endif %}
-      </p>
+      <div class="field">
+        {{ ui.field(form.as_of) }}
+        <p class="caption">
+          {% if form.is_movable %}
+          The first day on which these figures apply.
+          {% elif form.can_move_earlier %}
+          An earlier date moves the start of these figures. A later one adds new figures.
+          {% else %}
+          The old figures are kept as history. To correct them instead, pick {{ form.revision.asOf | date }}.
+          {% if stale_table %}If you checked and nothing has changed, save as it is.{% endif %}
+          {% endif %}
+        </p>
+      </div>
+      {% set valid_until_field = "" if form.next_revision_date else ui.field(form.valid_until) %}
+      {% if table.validUntil %}{{ valid_until_field }}{% endif %}
       <details class="options" {% if form.source_ids.errors or form.valid_until.errors or form.revision.verificationStatus == "unconfirmed" %}open{% endif %}>
-        <summary>Sources and end date {{ icon("chevron-down", 16) }}</summary>
+        <summary>{{ "Sources" if table.validUntil else "Sources and end date" }} {{ icon("chevron-down", 16) }}</summary>
         <div class="stack">
           {{ ui.field(form.verification_status) }}
-          {% if not form.next_revision_date %}{{ ui.field(form.valid_until) }}{% endif %}
+          {% if not table.validUntil %}{{ valid_until_field }}{% endif %}
           <fieldset>
             <legend>{{ form.source_ids.label.text }}</legend>
             {{ ui.field_messages(form.source_ids) }}
@@ -68,6 +82,10 @@
           </fieldset>
         </div>
       </details>
+      <p class="caption cited-sources">
+        {{ figures.STATUS_LABELS[form.revision.verificationStatus] }}
+        {% for choice in form.source_ids.choices if choice.value in form.revision.sourceIds %} · {{ choice.label }}{% endfor %}
+      </p>
     </div>
     <div class="submit-bar">{{ ui.button("Save and review") }}</div>
   {% endcall %}

@@ -2,7 +2,7 @@
 {% set section = "packs" %}
 {% block title %}Upload a pack file{% endblock %}
 {% block back %}{{ ui.back_link(url_for("packs.list_packs"), "Published packs") }}{% endblock %}
-{% block subtitle %}For what the editor doesn’t cover: a new band, table, source or guide.{% endblock %}
+{% block subtitle %}For what the editor doesn’t cover: a new table, source or guide.{% endblock %}
 {% block content %}
 <div class="stack narrow">
   {{ packs.problem_list("This file can’t be used", form.form_errors) }}
