@@ -5,11 +5,13 @@ import sys
 from pathlib import Path
 
 import flask_migrate
-from sqlalchemy import URL, Engine, NullPool, create_engine, text
+from sqlalchemy import URL, Engine, NullPool, create_engine, select, text
 from sqlalchemy.exc import OperationalError
 
 from exchange_rate_seed import seed_exchange_rates
-from ngwee.operators.accounts import create_operator, find_operator
+from ngwee.extensions import db
+from ngwee.operators.accounts import create_operator
+from ngwee.operators.models import Operator
 from ngwee.rate_packs.pack_file import read_pack_file
 from ngwee.rate_packs.problems import InvalidPackError
 from ngwee.rate_packs.publishing import publish_pack
@@ -43,8 +45,13 @@ def migrate_and_seed() -> None:
     flask_migrate.upgrade()
     _seed_bundled_pack()
     seed_exchange_rates()
-    for login in json.loads(TEST_LOGINS_PATH.read_text()):
-        if find_operator(login["email"]) is None:
+    _seed_test_logins()
+
+
+def _seed_test_logins() -> None:
+    """Leave a database that has an operator alone, so that a real one never gets these logins."""
+    if db.session.scalar(select(Operator).limit(1)) is None:
+        for login in json.loads(TEST_LOGINS_PATH.read_text()):
             create_operator(login["email"], login["password"], SEED_ACTOR)
 
 
