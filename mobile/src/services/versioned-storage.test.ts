@@ -63,8 +63,8 @@ describe('VersionedStorage', () => {
     const { storage } = createStorage({ 'item/large': 'x'.repeat(2_200_000) });
     await storage.write('item/small', 'text');
     expect(await storage.readAll('item/', v.string())).toEqual([
-      { status: 'failed' },
-      { status: 'found', value: 'text' },
+      { key: 'item/large', status: 'failed' },
+      { key: 'item/small', status: 'found', value: 'text' },
     ]);
   });
 

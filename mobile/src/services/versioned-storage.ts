@@ -17,6 +17,7 @@ export type WriteOutcome = 'saved' | 'storage-full' | 'failed';
 export type UpdateResult<Value> =
   { outcome: 'saved'; value: Value } | { outcome: Exclude<WriteOutcome, 'saved'> };
 
+type KeyedResult<Value> = ReadResult<Value> & { key: string };
 type Schema<Value> = v.GenericSchema<unknown, Value>;
 
 /**
@@ -36,12 +37,12 @@ export class VersionedStorage {
   async readAll<Value>(
     keyPrefix: string,
     schema: Schema<Value>,
-  ): Promise<ReadResult<Value>[] | null> {
+  ): Promise<KeyedResult<Value>[] | null> {
     const keys = await this.listKeys(keyPrefix);
     if (keys === null) {
       return null;
     }
-    const results: ReadResult<Value>[] = [];
+    const results: KeyedResult<Value>[] = [];
     for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
       const batchKeys = keys.slice(startIndex, startIndex + READ_BATCH_SIZE);
       results.push(...(await this.readBatch(batchKeys, schema)));
@@ -102,13 +103,13 @@ export class VersionedStorage {
   private async readBatch<Value>(
     keys: string[],
     schema: Schema<Value>,
-  ): Promise<ReadResult<Value>[]> {
+  ): Promise<KeyedResult<Value>[]> {
     try {
       const entries = await this.backend.multiGet(keys);
-      return entries.map(([, text]) => decodeEnvelope(text, schema));
+      return entries.map(([key, text]) => ({ key, ...decodeEnvelope(text, schema) }));
     } catch {
       // One unreadable row fails the whole multiGet; single reads recover the other rows.
-      return Promise.all(keys.map((key) => this.readNow(key, schema)));
+      return Promise.all(keys.map(async (key) => ({ key, ...(await this.readNow(key, schema)) })));
     }
   }
 

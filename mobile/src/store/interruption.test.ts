@@ -35,8 +35,10 @@ describe('stopping the app at any point', () => {
     for (const storage of await captureInterruptions(services, save)) {
       const store = await createTestStore(createFakeServices({ storage }));
       await store.dispatch(loadSavedResults());
-      const { summaries, unreadableCount } = selectSavedResults(store.getState());
-      states.add(`${summaries.map(({ label }) => label).sort()}; ${unreadableCount} unreadable`);
+      const { summaries, unreadableKeys } = selectSavedResults(store.getState());
+      states.add(
+        `${summaries.map(({ label }) => label).sort()}; ${unreadableKeys.length} unreadable`,
+      );
     }
     expect([...states]).toEqual(['Old; 0 unreadable', 'New,Old; 0 unreadable']);
   });

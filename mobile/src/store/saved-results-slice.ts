@@ -9,11 +9,11 @@ interface SavedResultsState {
   status: SavedResultsStatus;
   /** Newest first. The full result stays in storage until its snapshot opens. */
   summaries: SavedResultSummary[];
-  /** The number of stored results that are corrupt, of a newer format, or failed to read. */
-  unreadableCount: number;
+  /** The storage keys of the results that are corrupt, of a newer format, or failed to read. */
+  unreadableKeys: string[];
 }
 
-const initialState: SavedResultsState = { status: 'idle', summaries: [], unreadableCount: 0 };
+const initialState: SavedResultsState = { status: 'idle', summaries: [], unreadableKeys: [] };
 
 export const savedResultsSlice = createSlice({
   name: 'savedResults',
@@ -24,7 +24,7 @@ export const savedResultsSlice = createSlice({
     },
     finishLoading(state, action: PayloadAction<Omit<SavedResultsState, 'status'>>) {
       state.status = 'loaded';
-      state.unreadableCount = action.payload.unreadableCount;
+      state.unreadableKeys = action.payload.unreadableKeys;
       state.summaries = mergeSummaries(state.summaries, action.payload.summaries);
     },
     addSummary(state, action: PayloadAction<SavedResultSummary>) {

@@ -10,6 +10,7 @@ import { BUNDLED_PACK } from '../rate-pack/bundled-pack';
 import { selectSavedResults } from './saved-results-slice';
 import {
   deleteSavedResult,
+  deleteUnreadableResults,
   loadSavedResults,
   readSavedResult,
   saveResult,
@@ -121,7 +122,10 @@ describe('loading saved results', () => {
     const services = createServicesWithOldResult();
     services.storage.entries.set('saved-results/corrupt', '{"formatVersion":1,"val');
     services.storage.entries.set('saved-results/future', '{"formatVersion":2,"value":{}}');
-    expect(await loadAfterRestart(services)).toMatchObject({ labels: ['Old'], unreadableCount: 2 });
+    expect(await loadAfterRestart(services)).toMatchObject({
+      labels: ['Old'],
+      unreadableKeys: ['saved-results/corrupt', 'saved-results/future'],
+    });
   });
 
   it('loses nothing when the first read throws', async () => {
@@ -151,5 +155,28 @@ describe('deleting a result', () => {
     services.storage.failOperations('remove');
     expect(await store.dispatch(deleteSavedResult(OLD_RESULT.id))).toBeNull();
     expect(selectSavedResults(store.getState()).summaries).toHaveLength(1);
+  });
+});
+
+describe('deleting unreadable results', () => {
+  it.each([
+    ['corrupt', '{'],
+    ['too large to read', 'x'.repeat(2_200_000)],
+  ])('removes one that is %s and keeps the others', async (_name, text) => {
+    const services = createServicesWithOldResult();
+    services.storage.entries.set('saved-results/unreadable', text);
+    const { store } = await loadAfterRestart(services);
+    expect(await store.dispatch(deleteUnreadableResults())).toBe(true);
+    expect(await loadAfterRestart(services)).toMatchObject({ labels: ['Old'], unreadableKeys: [] });
+  });
+
+  it('keeps a result whose read failed only at first', async () => {
+    const services = createServicesWithOldResult();
+    services.storage.failOperations('read');
+    const store = createAppStore(services);
+    await store.dispatch(loadSavedResults());
+    services.storage.intercept = null;
+    await store.dispatch(deleteUnreadableResults());
+    expect((await loadAfterRestart(services)).labels).toEqual(['Old']);
   });
 });

@@ -64,8 +64,24 @@ export function loadSavedResults(): AppThunk<Promise<void>> {
       return;
     }
     const summaries = results.flatMap((result) => (result.status === 'found' ? result.value : []));
-    const presentCount = results.filter((result) => result.status !== 'missing').length;
-    dispatch(finishLoading({ summaries, unreadableCount: presentCount - summaries.length }));
+    const unreadableKeys = results.flatMap(({ key, status }) =>
+      status === 'found' || status === 'missing' ? [] : key,
+    );
+    dispatch(finishLoading({ summaries, unreadableKeys }));
+  };
+}
+
+/** Removes each listed result that a second read also fails on. Returns whether that succeeded. */
+export function deleteUnreadableResults(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { storage }) => {
+    const outcomes = await Promise.all(
+      selectSavedResults(getState()).unreadableKeys.map(async (key) => {
+        const { status } = await storage.read(key, savedResultSummarySchema);
+        return status === 'found' || storage.remove(key);
+      }),
+    );
+    await dispatch(loadSavedResults());
+    return outcomes.every(Boolean);
   };
 }
 

@@ -119,6 +119,18 @@ describe('the Saved tab', () => {
     expect(screen.getByText(/^1 saved result could not be read/)).toBeOnTheScreen();
   });
 
+  it('deletes an unreadable result only after a confirmation', async () => {
+    const services = createFakeServices();
+    services.storage.entries.set('saved-results/corrupt', '{');
+    await renderSaved([], services);
+
+    await pressButton('Delete it');
+    expect(services.storage.entries.has('saved-results/corrupt')).toBe(true);
+
+    await pressButton('Delete for good');
+    expect(await screen.findByText('No saved results yet')).toBeOnTheScreen();
+  });
+
   it('mounts only the visible rows of 1,000', async () => {
     await renderSaved(Array.from({ length: 1000 }, (_, index) => ({ ...INVOICE, id: `${index}` })));
     expect((await screen.findAllByText('Cement invoice')).length).toBeLessThan(30);

@@ -2,21 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  Notice,
-  RADII,
-  Skeleton,
-  SPACING,
-  TabScreen,
-  Text,
-} from '../../design-system';
+import { EmptyState, RADII, Skeleton, SPACING, TabScreen, Text } from '../../design-system';
 import { translate } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSavedResults } from '../../store/saved-results-slice';
 import { loadSavedResults } from '../../store/saved-results-thunks';
 import { SavedResultList } from './SavedResultList';
+import { UnreadableNotice } from './UnreadableNotice';
 
 const SKELETON_ROW_COUNT = 4;
 const ROW_HEIGHT = 67;
@@ -24,16 +16,14 @@ const ROW_HEIGHT = 67;
 export function SavedScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { status, summaries, unreadableCount } = useAppSelector(selectSavedResults);
+  const { status, summaries, unreadableKeys } = useAppSelector(selectSavedResults);
   const title = translate('saved.title');
   const reloadResults = (): void => void dispatch(loadSavedResults());
 
   useEffect(() => void dispatch(loadSavedResults()), [dispatch]);
 
-  const unreadableNotice = unreadableCount > 0 && (
-    <Notice tone="warning" message={translate('saved.unreadable', { count: unreadableCount })}>
-      <Button variant="text" label={translate('common.retry')} onPress={reloadResults} />
-    </Notice>
+  const unreadableNotice = unreadableKeys.length > 0 && (
+    <UnreadableNotice count={unreadableKeys.length} />
   );
 
   if (status === 'loaded' && summaries.length > 0) {
