@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export interface FieldProps {
   label: string;
   help?: string;
-  /** Replaces `help` and is announced when it appears. */
+  /** Replaces `help`. The screen announces it: native `Text` ignores `aria-live`. */
   error?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -46,7 +46,7 @@ export function Field({
       {error !== undefined && (
         <View style={styles.errorRow}>
           <Icon name="alert-circle" size={16} color="error" />
-          <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.fill}>
+          <Text role="alert" variant="caption" color="error" style={styles.fill}>
             {error}
           </Text>
         </View>

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   TextInput,
@@ -43,6 +44,7 @@ function InputBox({
   boxStyle,
   onFocus,
   onBlur,
+  selectTextOnFocus = false,
   style,
   ...inputProps
 }: InputBoxProps): ReactElement {
@@ -72,8 +74,14 @@ function InputBox({
         keyboardAppearance={scheme}
         allowFontScaling={false}
         {...inputProps}
+        // Left on, Android selects again at the next layout, and a digit then replaces the amount.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         onFocus={(event) => {
           setIsFocused(true);
+          // iOS applies `selectTextOnFocus` in `focus()`, but not on a tap.
+          if (selectTextOnFocus && Platform.OS === 'ios') {
+            inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+          }
           onFocus?.(event);
         }}
         onBlur={(event) => {

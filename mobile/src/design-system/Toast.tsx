@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { useFontScale } from './device-metrics';
+import { useFontScale, useKeyboardHeight } from './device-metrics';
 import { Icon } from './Icon';
 import { useContentWidth } from './layout';
 import { Text } from './Text';
@@ -47,8 +47,10 @@ export function showToast(options: ToastOptions): void {
 
 function ToastMessage({ message, tone = 'neutral', action }: ToastOptions): ReactElement {
   const styles = useStyles();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const marginBottom = useKeyboardHeight();
   return (
-    <View style={[styles.toast, { width: useContentWidth() }]}>
+    <View testID="toast" style={[styles.toast, { width: useContentWidth(), marginBottom }]}>
       {tone === 'success' && <Icon name="checkmark-circle" color="inversePrimary" />}
       {tone === 'error' && <Icon name="warning" color="onInverseSurface" />}
       <Text color="onInverseSurface" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
@@ -97,6 +99,7 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }): React
     <Toast
       config={TOAST_CONFIG}
       type="message"
+      avoidKeyboard={false}
       position={isInModal ? 'top' : 'bottom'}
       topOffset={insets.top + SPACING.md}
       bottomOffset={

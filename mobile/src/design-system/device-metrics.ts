@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 
 /** Replaces what the system reports, for a subtree. */
@@ -16,16 +16,33 @@ export function useFontScale(): number {
   return useContext(DeviceOverridesContext).fontScale ?? fontScale;
 }
 
+/** Null while the keyboard is closed. A floating keyboard is open with a height of 0 or less. */
+let keyboardHeight: number | null = null;
+const keyboardListeners = new Set<() => void>();
+
+function setKeyboardHeight(height: number | null): void {
+  keyboardHeight = height;
+  keyboardListeners.forEach((listener) => listener());
+}
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  keyboardListeners.add(listener);
+  return () => keyboardListeners.delete(listener);
+}
+
+// `Keyboard.isVisible()` follows the "did" events, so on iOS it is stale for a screen that mounts
+// while the keyboard closes. Android emits only the "did" events.
+const KEYBOARD_EVENT_PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
+Keyboard.addListener(`keyboard${KEYBOARD_EVENT_PHASE}Show`, ({ endCoordinates }) =>
+  setKeyboardHeight(endCoordinates.height),
+);
+Keyboard.addListener(`keyboard${KEYBOARD_EVENT_PHASE}Hide`, () => setKeyboardHeight(null));
+
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, () => Math.max(keyboardHeight ?? 0, 0));
+}
+
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    // Android emits only the "did" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
+  const isVisible = useSyncExternalStore(subscribeToKeyboard, () => keyboardHeight !== null);
   return useContext(DeviceOverridesContext).isKeyboardVisible ?? isVisible;
 }

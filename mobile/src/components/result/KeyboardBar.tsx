@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import {
@@ -68,9 +68,12 @@ interface KeyboardBarProps extends KeyboardActionsProps {
   message: string | undefined;
 }
 
-/** Keeps the headline in view above the keyboard. */
+/** Keeps the headline in view above the keyboard. Mount it only while the keyboard is open. */
 export function KeyboardBar({ headline, message, ...actionProps }: KeyboardBarProps): ReactElement {
   const styles = useStyles();
+  const { focus } = actionProps;
+  // Android's back button closes the keyboard but leaves the focus in the field.
+  useEffect(() => () => focus.blurFocusedField(), [focus]);
   return (
     <View testID="keyboard-bar" style={[styles.bar, headline && styles[getHeadlineTone(headline)]]}>
       <View accessible style={styles.summary}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { presentResult } from '../../calculators/engine/present-result';
@@ -36,11 +36,6 @@ export function CalculatorFooter({ focus }: { focus: FieldFocus }): ReactElement
     () => focus.revealUnderForm(RESULT_CARD_HEIGHT * fontScale, !isMotionReduced),
     [focus, fontScale, isMotionReduced],
   );
-
-  // Android's back button closes the keyboard but leaves the focus in the field.
-  useEffect(() => {
-    if (!isKeyboardVisible) focus.blurFocusedField();
-  }, [focus, isKeyboardVisible]);
 
   return (
     <>

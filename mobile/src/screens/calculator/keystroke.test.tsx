@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import {
   advanceFrames,
@@ -7,6 +7,7 @@ import {
   pressButton,
   typeInto,
 } from '../../../test-support/calculator-screen';
+import { setKeyboardVisible } from '../../../test-support/device-events';
 import { SAMPLE_INPUTS } from '../../../test-support/sample-inputs';
 import { Text } from '../../design-system';
 import { SETTLE_DELAY_MS } from '../../hooks/use-settled-announcement';
@@ -15,12 +16,6 @@ jest.mock('../../design-system/Text', () => {
   const textModule = jest.requireActual('../../design-system/Text');
   return { ...textModule, Text: jest.fn(textModule.Text) };
 });
-
-function setKeyboardVisible(isVisible) {
-  const eventName = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${isVisible ? 'Show' : 'Hide'}`;
-  const endCoordinates = { screenX: 0, screenY: 380, width: 360, height: 260 };
-  return act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
-}
 
 /** Returns the text of each `Text` render that `action` causes. */
 function recordRenderedTexts(action) {

@@ -55,7 +55,7 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
   const result = conversion ? { inputs, view: presentConversion(conversion, pack) } : null;
   const headline = result?.view.headline;
   const title = translate('exchangeRates.title');
-  useSettledAnnouncement(headline && formatLabelledText(headline));
+  useSettledAnnouncement(headline ? formatLabelledText(headline) : error);
 
   function changeInputs(changes: Partial<ConversionInputs>): void {
     setInputs((previousInputs) => ({ ...previousInputs, ...changes }));

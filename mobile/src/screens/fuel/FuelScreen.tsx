@@ -36,7 +36,7 @@ export function FuelScreen({ route }: RootScreenProps<'Fuel'>): ReactElement {
   const reviews = useMemo(() => listFuelReviews(rates, fuelType), [fuelType, rates]);
   const review = reviews.at(-1);
   const tank = review ? calculateFullTank(sizeText, review) : {};
-  useSettledAnnouncement(tank.headline && formatLabelledText(tank.headline));
+  useSettledAnnouncement(tank.headline ? formatLabelledText(tank.headline) : tank.error);
 
   return (
     <StackScreen
