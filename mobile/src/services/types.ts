@@ -36,7 +36,7 @@ export interface HapticsService {
 }
 
 export interface UncaughtErrorService {
-  /** Calls `listener` with each error thrown outside rendering. A fatal error waits for it. */
+  /** Calls `listener` with each uncaught exception and unhandled rejection. A fatal error waits. */
   subscribe(listener: (error: unknown) => Promise<void>): Unsubscribe;
 }
 

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Platform, Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
 import { createRateSocket } from '../rate-socket';
 import type { AppConfiguration, HapticsService, NetworkService, Services } from '../types';
@@ -43,6 +43,10 @@ function readConfiguration(): AppConfiguration {
 function createNetworkService(): NetworkService {
   // By default NetInfo polls a Google address. `isConnected` does not depend on that probe.
   configure({ reachabilityShouldRun: () => false });
+  // iOS sends no event for a change that happens while the app is in the background.
+  AppState.addEventListener('change', (status) => {
+    if (status === 'active') void refresh();
+  });
   return {
     subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };

@@ -33,3 +33,43 @@ describe('uncaughtErrors', () => {
     expect(defaultHandler).toHaveBeenCalledWith(ERROR, true);
   });
 });
+
+describe('an unhandled rejection', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+
+  function subscribe({ isDevelopment }) {
+    Object.assign(globalThis, {
+      __DEV__: isDevelopment,
+      HermesInternal: { enablePromiseRejectionTracker },
+    });
+    const listener = jest.fn(async () => undefined);
+    return { listener, unsubscribe: uncaughtErrors.subscribe(listener) };
+  }
+
+  function rejectPromise() {
+    enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, ERROR);
+  }
+
+  afterEach(() => {
+    Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+    enablePromiseRejectionTracker.mockClear();
+  });
+
+  it('reaches the listener in a release build', () => {
+    const { listener } = subscribe({ isDevelopment: false });
+    rejectPromise();
+    expect(listener.mock.calls).toEqual([[ERROR]]);
+  });
+
+  it('does not reach a listener that has unsubscribed', () => {
+    const { listener, unsubscribe } = subscribe({ isDevelopment: false });
+    unsubscribe();
+    rejectPromise();
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('is left to LogBox in a development build', () => {
+    subscribe({ isDevelopment: true });
+    expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
+  });
+});
