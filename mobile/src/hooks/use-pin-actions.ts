@@ -5,10 +5,12 @@ import { translate } from '../i18n';
 import { useServices } from '../services/services-context';
 import type { WriteOutcome } from '../services/versioned-storage';
 import { useAppDispatch } from '../store/hooks';
-import { reorderPins, togglePin } from '../store/pins-slice';
+import { reorderPins, restorePin, togglePin } from '../store/pins-slice';
+import type { AppThunk } from '../store/store';
 
 interface PinActions {
   toggle(toolId: string): Promise<boolean>;
+  restore(toolId: string, index: number): Promise<boolean>;
   reorder(toolIds: readonly string[]): Promise<boolean>;
 }
 
@@ -24,17 +26,15 @@ function reportOutcome(outcome: WriteOutcome): boolean {
 export function usePinActions(): PinActions {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  return useMemo(
-    () => ({
-      async toggle(toolId) {
-        haptics.playSelection();
-        return reportOutcome(await dispatch(togglePin(toolId)));
-      },
-      async reorder(toolIds) {
-        haptics.playSelection();
-        return reportOutcome(await dispatch(reorderPins(toolIds)));
-      },
-    }),
-    [dispatch, haptics],
-  );
+  return useMemo(() => {
+    async function applyChange(change: AppThunk<Promise<WriteOutcome>>): Promise<boolean> {
+      haptics.playSelection();
+      return reportOutcome(await dispatch(change));
+    }
+    return {
+      toggle: (toolId) => applyChange(togglePin(toolId)),
+      restore: (toolId, index) => applyChange(restorePin(toolId, index)),
+      reorder: (toolIds) => applyChange(reorderPins(toolIds)),
+    };
+  }, [dispatch, haptics]);
 }

@@ -1,7 +1,7 @@
 import { createTestStore } from '../../test-support/create-test-store';
 import { createFakeServices, type FakeServices } from '../../test-support/fake-services';
 import { loadLaunchState } from './launch';
-import { reorderPins, selectPinnedToolIds, togglePin } from './pins-slice';
+import { reorderPins, restorePin, selectPinnedToolIds, togglePin } from './pins-slice';
 import { createAppStore } from './store';
 
 async function createServicesWithPins(...toolIds: string[]) {
@@ -22,6 +22,13 @@ describe('pins', () => {
   it('keeps pins in their order across a restart', async () => {
     const services = await createServicesWithPins('paye', 'vat');
     expect(await readPinsAfterRestart(services)).toEqual(['paye', 'vat']);
+  });
+
+  it('restores no second copy of a tool that was pinned again', async () => {
+    const store = await createTestStore(createFakeServices());
+    await store.dispatch(togglePin('vat'));
+    await store.dispatch(restorePin('vat', 0));
+    expect(selectPinnedToolIds(store.getState())).toEqual(['vat']);
   });
 
   it('unpins a pinned tool', async () => {

@@ -70,6 +70,15 @@ export function togglePin(toolId: string): AppThunk<Promise<WriteOutcome>> {
   };
 }
 
+/** Pins `toolId` at `index`, unless it was pinned again in the meantime. */
+export function restorePin(toolId: string, index: number): AppThunk<Promise<WriteOutcome>> {
+  return changePins((toolIds) =>
+    toolIds.includes(toolId)
+      ? toolIds
+      : [...toolIds.slice(0, index), toolId, ...toolIds.slice(index)],
+  );
+}
+
 /** Pins that `orderedToolIds` omits keep their order after the listed ones. */
 export function reorderPins(orderedToolIds: readonly string[]): AppThunk<Promise<WriteOutcome>> {
   return changePins((toolIds) => [

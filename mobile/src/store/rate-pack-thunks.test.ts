@@ -3,6 +3,7 @@ import type { FeedReply } from '../../test-support/fake-feed';
 import { createFakeServices, type FakeServices } from '../../test-support/fake-services';
 import { createNewerPack, getRow, NEWER_VERSION } from '../../test-support/pack-fixtures';
 import { BUNDLED_PACK } from '../rate-pack/bundled-pack';
+import { selectToday } from './device-slice';
 import { selectActivePack, selectLastPackCheck, selectPackDownload } from './rate-pack-slice';
 import { checkForPack, checkForPackIfDue } from './rate-pack-thunks';
 
@@ -61,6 +62,16 @@ describe('a pack update', () => {
     expect(selectLastPackCheck(state)?.outcome).toBe(expectedOutcome);
     expect(selectActivePack(state)).toBe(BUNDLED_PACK);
     expect(services.storage.entries.has(DOWNLOAD_KEY)).toBe(false);
+  });
+
+  it('returns to the device date when a later pack corrects a future effectiveDate', async () => {
+    const services = createServicesWithReply({
+      body: { ...NEWER_PACK, effectiveDate: '2072-01-01' },
+    });
+    await launchAndCheck(services);
+    services.feed.setReply(PACK_PATH, { body: { ...NEWER_PACK, version: '2099.01.01.02' } });
+    services.clock.advanceHours(24);
+    expect(selectToday(await launchAndCheck(services))).toBe('2027-01-12');
   });
 
   it('times out at 10 s when the server stalls', async () => {

@@ -48,6 +48,11 @@ describe('time axis', () => {
     const ticks = computeTimeTicks(startDate, endDate, () => labelDays);
     expect(ticks.map(({ label }) => label)).toEqual(expected);
   });
+
+  it('ends at a mistyped date in the year 9999', () => {
+    const ticks = computeTimeTicks('2026-01-01', '9999-12-01', () => 3000 * 365);
+    expect(ticks.map(({ label }) => label)).toEqual(['2026', '5026', '8026']);
+  });
 });
 
 describe('line paths', () => {

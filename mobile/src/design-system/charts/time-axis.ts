@@ -4,6 +4,7 @@ import {
   formatDayAndMonth,
   formatShortMonthAndYear,
   getYear,
+  isIsoDate,
 } from '../../formatting/dates';
 
 const MS_PER_DAY = 86_400_000;
@@ -74,7 +75,8 @@ export function computeTimeTicks(
   const step = unit.steps.find((candidate) => candidate >= minimumStep) ?? minimumStep;
 
   const ticks: TimeTick[] = [];
-  for (let date = firstDate; date <= endDate; date = unit.addUnits(date, step)) {
+  // A year past 9999 has five digits, and would sort before `endDate` for ever.
+  for (let date = firstDate; isIsoDate(date) && date <= endDate; date = unit.addUnits(date, step)) {
     ticks.push({ date: date < startDate ? startDate : date, label: unit.formatLabel(date) });
   }
   return ticks;

@@ -42,15 +42,14 @@ export function usePinnedEntries(): PinnedEntries {
       );
     }
 
-    async function restoreEntry(entry: CatalogEntry): Promise<void> {
-      if (await pinActions.toggle(entry.id)) await pinActions.reorder(toolIds);
-    }
-
     async function removeEntry(entry: CatalogEntry): Promise<void> {
       if (!(await pinActions.toggle(entry.id))) return;
       showToast({
         message: translate('home.pins.removed', { title: entry.shortTitle }),
-        action: { label: translate('common.undo'), onPress: () => void restoreEntry(entry) },
+        action: {
+          label: translate('common.undo'),
+          onPress: () => void pinActions.restore(entry.id, toolIds.indexOf(entry.id)),
+        },
       });
     }
 
