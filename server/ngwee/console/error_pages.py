@@ -1,6 +1,6 @@
 """The console's error page. It renders without the database."""
 
-from flask import Response, make_response, render_template
+from flask import Response, make_response, render_template, request
 from flask_wtf.csrf import CSRFError
 from werkzeug.exceptions import HTTPException
 
@@ -29,6 +29,8 @@ def render_error_page(error: HTTPException) -> Response:
     elif status_code == 413 and (upload_limit := get_upload_limit()):
         title = "That file is too large"
         message = f"The limit is {format_megabytes(upload_limit)}. Go back and pick a smaller file."
+    elif status_code == 429 and request.endpoint == "accounts.request_password_reset":
+        message = "Use the link in the newest email, or wait 15 minutes and try again."
     page = render_template(
         "console/error.html",
         icon_name=icon_name,

@@ -49,8 +49,7 @@ def load_batch(rate_import: RateImport) -> RateBatch:
 
 
 def confirm_import(rate_import: RateImport, actor: str) -> None:
-    """Queue the import's job, unless it already has one that has not failed."""
-    db.session.refresh(rate_import, with_for_update=True)
+    """Queue a job for the locked `rate_import`, unless it already has one that has not failed."""
     if rate_import.job and rate_import.job.status != JobStatus.FAILED:
         return
     job = rate_import.job = Job(kind=JobKind.IMPORT, summary=rate_import.file_name)

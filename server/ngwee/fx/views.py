@@ -63,7 +63,8 @@ def show_import(import_id: int) -> str:
 
 @blueprint.post(f"{IMPORT_PATH}/confirm")
 def confirm_import(import_id: int) -> ResponseReturnValue:
-    imports.confirm_import(_get_import(import_id), get_current_operator().email)
+    rate_import = db.session.get(RateImport, import_id, with_for_update=True) or abort(404)
+    imports.confirm_import(rate_import, get_current_operator().email)
     return redirect(url_for(".show_import", import_id=import_id))
 
 

@@ -90,6 +90,11 @@ def _pair_rows(
     return [(old_by_bound.get(bound, {}), new_by_bound.get(bound, {})) for bound in bounds]
 
 
+def _find_split_band(old_scale: list[JsonObject], added_row: JsonObject) -> JsonObject:
+    """Return the old band in which `added_row` starts, or an empty row."""
+    return next((row for row in old_scale if added_row["from"] < (row["to"] or math.inf)), {})
+
+
 def _extract_excerpts(old_text: str | None, new_text: str | None) -> tuple[str | None, str | None]:
     """Shorten two long texts to the passage around their first difference."""
     pairs = zip_longest(old_text or "", new_text or "")
@@ -159,17 +164,18 @@ class _Comparer:
                 [row for _, row in groups.get(key, [])] for groups in (old_groups, new_groups)
             )
             for old_row, new_row in _pair_rows(old_scale, new_scale):
-                yield from self._compare_row(table, old_row, new_row)
+                yield from self._compare_row(table, old_row, new_row, old_scale)
 
     def _compare_row(
-        self, table: JsonObject, old: JsonObject, new: JsonObject
+        self, table: JsonObject, old: JsonObject, new: JsonObject, old_scale: list[JsonObject]
     ) -> Iterator[Difference]:
         name, unit = figures.format_row_name(table, new or old), table["unit"]
         figure_field = FIGURE_FIELDS[unit]
         old_figure, new_figure = old.get(figure_field), new.get(figure_field)
         if old_figure != new_figure:
             old_text, new_text = (figures.format_figure(r, unit) if r else None for r in (old, new))
-            yield Difference(name, old_text, new_text, find_slip(old_figure, new_figure))
+            last_figure = (old or _find_split_band(old_scale, new)).get(figure_field)
+            yield Difference(name, old_text, new_text, find_slip(last_figure, new_figure))
         if not (old and new):
             return
         if (old["from"], old["to"]) != (new["from"], new["to"]):

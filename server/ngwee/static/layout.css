@@ -102,6 +102,7 @@ section.stack {
 
 .standalone > :is(.brand, .text-link) {
   align-self: center;
+  text-align: center;
 }
 
 .standalone h1 {
@@ -143,6 +144,7 @@ section.stack {
   gap: 2px;
   color: var(--text-secondary);
   font-size: 0.75rem;
+  white-space: nowrap;
 }
 
 .tab-bar a[aria-current] {

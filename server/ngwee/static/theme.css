@@ -93,7 +93,11 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    400 0.9375rem/1.45 system-ui,
+    400 0.9375rem/1.45 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
   accent-color: var(--primary);

@@ -28,6 +28,13 @@ def run_publish_command(app, pack, *options):
     return app.test_cli_runner().invoke(args=arguments, input=render_pack_file(pack))
 
 
+def test_live_pack_can_be_undone(console, published_pack):
+    console.submit_form(publish_diesel_price(console, "36"), "Undo this publication")
+    publish_draft(console)
+
+    assert get_feed_value(console, *DIESEL_PRICE_PATH) == 35.38
+
+
 def test_versions_count_up_within_a_day(console, published_pack):
     publish_diesel_price(console, "36")
     publish_diesel_price(console, "37")

@@ -84,7 +84,7 @@ class TableForm(RowsForm):
             table = put_revision(table, revision)
         if self.next_revision_date is None:
             table.pop("validUntil", None)
-            if valid_until := self._select_valid_until(revision["asOf"]):
+            if valid_until := self._select_valid_until(str(self.as_of.data)):
                 table["validUntil"] = valid_until
         return table
 

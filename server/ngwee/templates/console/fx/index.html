@@ -13,7 +13,7 @@
       {{ ui.button("Check the file", icon_name="arrow-up-tray") }}
       <p class="caption">The workbook has no yuan: enter it by hand, or upload a file with the columns <code>date,currency,zmw_per_unit</code>. Up to {{ limits.MAX_FILE_BYTES | megabytes }} and {{ limits.MAX_ROW_COUNT | counted("row") }}.</p>
     {% endcall %}
-    <a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter or correct rates by hand</a>
+    <a class="button" href="{{ url_for('.edit_day') }}">{{ icon("pencil-square") }}Enter rates by hand</a>
   </section>
   <section class="stack">
     {{ ui.section_header("On phones now") }}

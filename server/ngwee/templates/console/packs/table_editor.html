@@ -58,6 +58,8 @@
           The first day on which these figures apply.
           {% elif form.can_move_earlier %}
           An earlier date moves the start of these figures. A later one adds new figures.
+          {% elif form.as_of.object_data | string == form.revision.asOf %}
+          Keep {{ form.revision.asOf | date }} to correct these figures. A later date adds new ones and keeps these as history.
           {% else %}
           The old figures are kept as history. To correct them instead, pick {{ form.revision.asOf | date }}.
           {% if stale_table %}If you checked and nothing has changed, save as it is.{% endif %}
