@@ -22,6 +22,21 @@ test('a diesel price published in the console reaches the app', async ({ app, pa
   await expect(app.getByText('K36.17')).toBeVisible();
 });
 
+test('a rate removed in the console leaves the app', async ({ app, page, server }) => {
+  await app.launch({ apiUrl: server.url, route: { name: 'ExchangeRates' } });
+  await expect(app.getByText('K22.4839').first()).toBeVisible();
+
+  const consolePage = await page.context().newPage();
+  await signIn(consolePage, server, 'exchange-rates/day?date=2026-12-31');
+  await consolePage.getByLabel('US dollar').clear();
+  await submitForm(consolePage, 'Save rates');
+  await consolePage.getByLabel('I have checked these figures').check();
+  await submitForm(consolePage, 'Save rates');
+  await consolePage.close();
+
+  await expect(app.getByText('K22.6793').first()).toBeVisible();
+});
+
 test('the editor asks before a typed figure is lost', async ({ page, server }) => {
   await signIn(page, server, 'rates/tables/fuel-prices');
   await page.getByLabel('Diesel').click();

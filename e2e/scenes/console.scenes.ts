@@ -28,6 +28,25 @@ defineServerScenes('console', {
   overview: ({ page, server }) => signIn(page, server),
   rates: ({ page, server }) => signIn(page, server, 'rates'),
   'band-editor': ({ page, server }) => signIn(page, server, 'rates/tables/paye'),
+  async 'new-band'({ page, server }) {
+    await signIn(page, server, 'rates/tables/paye');
+    await page.getByText('Add or remove a band').click();
+  },
+  async conflict({ page, server }) {
+    await signIn(page, server, 'rates/tables/fuel-prices');
+    const otherPage = await page.context().newPage();
+    await openConsolePage(otherPage, server, 'rates/tables/fuel-prices');
+    await submitForm(otherPage, 'Save and review');
+    await otherPage.close();
+    await submitForm(page, 'Save and review');
+  },
+  async 'too-many-attempts'({ page, server }) {
+    await openConsolePage(page, server, 'sign-in');
+    for (let attempt = 0; attempt < 6; attempt += 1) {
+      await page.getByLabel('Email').fill('nobody@example.org');
+      await submitForm(page, 'Sign in');
+    }
+  },
   'indicator-editor': ({ page, server }) => signIn(page, server, 'rates/indicators/inflation'),
   'editor-error': ({ page, server }) => saveDieselPrice(page, server, '36.1.7'),
   'review-slip': ({ page, server }) => saveDieselPrice(page, server, '361.70'),
