@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Pressable, Text, View } from 'react-native';
 
 import {
   advanceFrames,
@@ -10,6 +10,7 @@ import {
 import { listControlViolations } from '../test-support/control-audit';
 import { setKeyboardVisible } from '../test-support/device-events';
 import { createServicesWithRates } from '../test-support/exchange-rate-fixtures';
+import { listUnshrinkablePhrases } from '../test-support/layout-audit';
 import { createNewerPack, getRow } from '../test-support/pack-fixtures';
 import { renderApp } from '../test-support/render-app';
 import { SAMPLE_INPUTS } from '../test-support/sample-inputs';
@@ -53,9 +54,34 @@ async function openRoute(name, params = PARAMS_BY_ROUTE[name]) {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
+function listViolations() {
+  return [...listControlViolations(), ...listUnshrinkablePhrases()];
+}
+
 jest.useFakeTimers();
 
-describe('every control has a role, a name and its state', () => {
+test('the audit reports each kind of violation', () => {
+  render(
+    <View style={{ flexDirection: 'row' }}>
+      <Pressable aria-label="Save" />
+      <Pressable role="button" />
+      <Pressable role="radio" aria-label="Flat" />
+      <View accessible>
+        <Pressable role="button" aria-label="Share" />
+      </View>
+      <Text>A long label</Text>
+    </View>,
+  );
+  expect(listViolations()).toEqual([
+    'undefined "Save" has no role',
+    'button "" has no name',
+    'radio "Flat" has no checked state',
+    'button "Share" is inside an accessible view',
+    'A long label',
+  ]);
+});
+
+describe('each control has a role, a name and its state, and each phrase can wrap', () => {
   it('covers every route of the navigators', async () => {
     await renderApp();
     const routeNames = screen.UNSAFE_root.findAll(({ props }) => props.state?.routeNames).flatMap(
@@ -69,7 +95,7 @@ describe('every control has a role, a name and its state', () => {
   it.each(Object.keys(PARAMS_BY_ROUTE))('on %s', async (name) => {
     await openRoute(name);
     expect(screen.queryByText('Something went wrong')).toBeNull();
-    expect(listControlViolations()).toEqual([]);
+    expect(listViolations()).toEqual([]);
   });
 
   it.each(TOOLS.map(({ id }) => id))('in the calculator %s', async (toolId) => {
@@ -78,7 +104,7 @@ describe('every control has a role, a name and its state', () => {
       .queryAllByRole('button', { name: 'More options', expanded: false })
       .forEach((button) => fireEvent.press(button));
     advanceFrames();
-    expect(listControlViolations()).toEqual([]);
+    expect(listViolations()).toEqual([]);
   });
 
   it.each([
@@ -91,13 +117,13 @@ describe('every control has a role, a name and its state', () => {
     await openRoute(name);
     pressButton(buttonName);
     expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
-    expect(listControlViolations()).toEqual([]);
+    expect(listViolations()).toEqual([]);
   });
 
   it('in the bar above the keyboard', async () => {
     await openCalculator(LOAN.toolId, LOAN.inputs);
     await setKeyboardVisible(true);
-    const violations = listControlViolations();
+    const violations = listViolations();
     await setKeyboardVisible(false);
     expect(violations).toEqual([]);
   });

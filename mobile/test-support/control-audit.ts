@@ -24,7 +24,7 @@ function isControl(element: ReactTestInstance): boolean {
   );
 }
 
-function getVisibleText(node: ReactTestInstance | string): string {
+export function getVisibleText(node: ReactTestInstance | string): string {
   if (typeof node === 'string') return node;
   return node.props['aria-hidden'] ? '' : node.children.map(getVisibleText).join('');
 }

@@ -14,7 +14,7 @@ const SCROLL_VIEW_TAG = 1;
 
 Object.assign(globalThis, {
   Intl: Object.create(
-    Intl,
+    globalThis.Intl,
     Object.fromEntries(MISSING_INTL_APIS.map((name) => [name, { value: undefined }])),
   ),
 });
