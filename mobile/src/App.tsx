@@ -13,7 +13,13 @@ import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorScreen } from './components/ErrorScreen';
-import { FONT_SOURCES, ThemeProvider, ToastHost, useTheme } from './design-system';
+import {
+  FONT_SOURCES,
+  ThemeProvider,
+  ToastHost,
+  useTheme,
+  WindowMetricsProvider,
+} from './design-system';
 import { useCrashReporter } from './hooks/use-crash-reporter';
 import { useDeviceState } from './hooks/use-device-state';
 import { useLaunch } from './hooks/use-launch';
@@ -61,7 +67,9 @@ function LaunchGate({ initialNavigationState }: NavigationProps): ReactElement |
   }
   return (
     <ThemeProvider preference={themePreference}>
-      <AppContent initialNavigationState={initialNavigationState} />
+      <WindowMetricsProvider>
+        <AppContent initialNavigationState={initialNavigationState} />
+      </WindowMetricsProvider>
     </ThemeProvider>
   );
 }

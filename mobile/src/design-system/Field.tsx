@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -15,21 +15,6 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Memoised, since a field renders on each keystroke and its label and help do not change. */
-const FieldText = memo(function FieldText({
-  text,
-  isLabel = false,
-}: {
-  text: string;
-  isLabel?: boolean;
-}) {
-  return (
-    <Text aria-hidden={isLabel} variant={isLabel ? 'label' : 'caption'} color="textSecondary">
-      {text}
-    </Text>
-  );
-});
-
 /** The label above a control and the help or error under it. The control labels itself. */
 export function Field({
   label,
@@ -41,7 +26,9 @@ export function Field({
   const styles = useFieldStyles();
   return (
     <View style={[styles.field, style]}>
-      <FieldText isLabel text={label} />
+      <Text aria-hidden variant="label" color="textSecondary">
+        {label}
+      </Text>
       {children}
       {error !== undefined && (
         <View style={styles.errorRow}>
@@ -51,7 +38,11 @@ export function Field({
           </Text>
         </View>
       )}
-      {error === undefined && help !== undefined && <FieldText text={help} />}
+      {error === undefined && help !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {help}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from './theme';
@@ -14,10 +14,14 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control or row that contains it carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 const TILE_SIZES = {
   small: { width: 32, iconSize: 16, borderRadius: RADII.tile - 2 },

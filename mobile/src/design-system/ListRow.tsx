@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from './Amount';
@@ -37,19 +37,26 @@ export function ListRow({
   const isNarrow = useIsNarrowLayout();
   const isTouchable = touchableProps.onPress !== undefined;
   const chevron = isTouchable && <Icon name="chevron-forward" size={18} />;
+  const texts = (
+    <>
+      <Text variant="bodyStrong">{title}</Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   const content = (
     <>
       {icon && !isNarrow && <IconTile icon={icon} accent={accent} />}
       <View style={styles.content}>
-        <WrappingRow trailing={value !== undefined && <Amount>{value}</Amount>}>
-          <Text variant="bodyStrong">{title}</Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </WrappingRow>
-        {children}
+        {value === undefined ? (
+          texts
+        ) : (
+          <WrappingRow trailing={<Amount>{value}</Amount>}>{texts}</WrappingRow>
+        )}
+        {Children.toArray(children).length > 0 && <View style={styles.details}>{children}</View>}
       </View>
       {trailing === undefined ? chevron : trailing}
     </>
@@ -72,5 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  content: { flex: 1, gap: 6 },
+  content: { flex: 1, gap: 2 },
+  details: { gap: 6, marginTop: SPACING.xs },
 });

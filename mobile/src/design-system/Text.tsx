@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { useFontScale } from './device-metrics';
-import { useTheme } from './theme';
+import { createStylesHook } from './theme';
 import { type ColorName, type TextVariant, TYPOGRAPHY } from './tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -26,7 +26,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   header: 1.5,
 };
 
-export function Text({
+/** Memoised, since a keystroke changes few of the texts in the components that it renders. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isTabular = false,
@@ -35,12 +36,12 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
   const baseStyle = [
     variantStyles[variant],
     isTabular && styles.tabular,
-    { color: colors[color] },
+    colorStyles[color],
     style,
   ];
   return (
@@ -50,12 +51,15 @@ export function Text({
       style={allowFontScaling && fontScale !== 1 ? scaleTextStyle(baseStyle, fontScale) : baseStyle}
     />
   );
-}
+});
 
 function scaleTextStyle(style: StyleProp<TextStyle>, fontScale: number): StyleProp<TextStyle> {
   const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style);
   return [style, { fontSize: fontSize * fontScale, lineHeight: lineHeight * fontScale }];
 }
 
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variantStyles = StyleSheet.create({ ...TYPOGRAPHY });
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

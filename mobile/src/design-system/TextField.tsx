@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import {
   Platform,
   Pressable,
@@ -95,7 +95,7 @@ function InputBox({
   );
 }
 
-const Affix = memo(function Affix({ text }: { text: string }) {
+function Affix({ text }: { text: string }): ReactElement {
   return (
     <Text
       aria-hidden
@@ -106,7 +106,7 @@ const Affix = memo(function Affix({ text }: { text: string }) {
       {text}
     </Text>
   );
-});
+}
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;

@@ -17,7 +17,7 @@ import {
   THEMES,
   ToastHost,
 } from '.';
-import { DeviceOverridesContext } from './device-metrics';
+import { DeviceOverridesContext, WindowMetricsProvider } from './device-metrics';
 
 const OPTIONS = [
   { value: 'reducing', label: 'Reducing balance' },
@@ -25,7 +25,11 @@ const OPTIONS = [
 ];
 
 function renderAtDoubleScale(element) {
-  render(<DeviceOverridesContext value={{ fontScale: 2 }}>{element}</DeviceOverridesContext>);
+  render(
+    <DeviceOverridesContext value={{ fontScale: 2 }}>
+      <WindowMetricsProvider>{element}</WindowMetricsProvider>
+    </DeviceOverridesContext>,
+  );
 }
 
 function SheetWithToasts({ isVisible }) {

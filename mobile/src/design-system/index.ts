@@ -4,7 +4,7 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, ListCard, TouchableCard } from './Card';
 export { EmptyState } from './EmptyState';
 export { Field, SelectField } from './Field';
-export { useFontScale, useIsKeyboardVisible } from './device-metrics';
+export { useFontScale, useIsKeyboardVisible, WindowMetricsProvider } from './device-metrics';
 export { FONT_SOURCES } from './fonts';
 export { Icon, type IconName, IconTile } from './Icon';
 export { useContentWidth, useIsNarrowLayout, useScaledContentWidth } from './layout';

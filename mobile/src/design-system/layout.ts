@@ -1,6 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-import { useFontScale } from './device-metrics';
+import { useFontScale, useWindowWidth } from './device-metrics';
 import { estimateLongestWordWidth } from './text-metrics';
 import { GUTTER, MAX_CONTENT_WIDTH, type TextVariant, TYPOGRAPHY } from './tokens';
 
@@ -8,7 +6,7 @@ const NARROW_SCALED_WIDTH = 280;
 
 /** Returns the width between the screen's gutters. */
 export function useContentWidth(): number {
-  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  return Math.min(useWindowWidth(), MAX_CONTENT_WIDTH) - 2 * GUTTER;
 }
 
 /** Returns the content width divided by the font scale: the width that text has at scale 1. */

@@ -9,9 +9,17 @@ function estimateCharacterWidth(character: string): number {
   return /[a-z]/.test(character) ? 0.62 : 0.66;
 }
 
+const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) =>
+  estimateCharacterWidth(String.fromCharCode(code)),
+);
+
 /** Returns the estimated width of `text` in em. */
 export function estimateTextWidth(text: string): number {
-  return [...text].reduce((width, character) => width + estimateCharacterWidth(character), 0);
+  let width = 0;
+  for (const character of text) {
+    width += ASCII_WIDTHS[character.charCodeAt(0)] ?? estimateCharacterWidth(character);
+  }
+  return width;
 }
 
 /** Returns the estimated width in em of the longest part of `text` that cannot wrap. */

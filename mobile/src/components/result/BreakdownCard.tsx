@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SectionView } from '../../calculators/engine/result-view';
-import { Card, SPACING } from '../../design-system';
+import { Card, SPACING, Text } from '../../design-system';
 import { BreakdownRow } from './BreakdownRow';
-import { MemoizedText } from './MemoizedText';
 
 export function BreakdownCard({ title, lines, total }: SectionView): ReactElement {
   return (
     <Card style={styles.card}>
       {title !== undefined && (
-        <MemoizedText role="heading" variant="label" color="textSecondary" style={styles.title}>
+        <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
           {title}
-        </MemoizedText>
+        </Text>
       )}
       {lines.map((line, index) => (
         <BreakdownRow key={index} {...line} />

@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { LineView } from '../../calculators/engine/result-view';
-import { Amount, createStylesHook, SPACING, useIsNarrowLayout } from '../../design-system';
+import { Amount, createStylesHook, SPACING, Text, useIsNarrowLayout } from '../../design-system';
 import { ProgressBar } from '../../design-system/charts/BarChart';
 import { formatLineText } from './line-text';
-import { MemoizedText } from './MemoizedText';
 
 const MINIMUM_LABEL_WIDTH = 104;
 const BAR_HEIGHT = 4;
@@ -20,18 +19,18 @@ export const BreakdownRow = memo(function BreakdownRow({
   const { label, working, value, isEquation, fraction } = line;
   return (
     <View accessible aria-label={formatLineText(line)} style={isTotal ? styles.total : styles.row}>
-      <MemoizedText
+      <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         style={isNarrow ? styles.fullWidth : styles.label}
       >
         {label}
-      </MemoizedText>
-      {isEquation && <MemoizedText color="textSecondary">{isNarrow ? '= ' : ' = '}</MemoizedText>}
+      </Text>
+      {isEquation && <Text color="textSecondary">{isNarrow ? '= ' : ' = '}</Text>}
       <Amount style={styles.amount}>{value}</Amount>
       {working !== undefined && (
-        <MemoizedText variant="caption" color="textSecondary" style={styles.fullWidth}>
+        <Text variant="caption" color="textSecondary" style={styles.fullWidth}>
           {working}
-        </MemoizedText>
+        </Text>
       )}
       {fraction !== undefined && (
         <View style={styles.bar}>

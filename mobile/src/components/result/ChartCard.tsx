@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChartView } from '../../calculators/engine/result-view';
-import { Card, SPACING } from '../../design-system';
+import { Card, SPACING, Text } from '../../design-system';
 import { BarChart } from '../../design-system/charts/BarChart';
 import { ColumnChart } from '../../design-system/charts/ColumnChart';
 import { LineChart } from '../../design-system/charts/LineChart';
-import { MemoizedText } from './MemoizedText';
 
 function renderChart(chart: ChartView): ReactElement {
   switch (chart.kind) {
@@ -28,9 +27,9 @@ export function ChartCard({
 }): ReactElement {
   return (
     <Card style={styles.card}>
-      <MemoizedText role="heading" variant="label" color="textSecondary">
+      <Text role="heading" variant="label" color="textSecondary">
         {chart.title}
-      </MemoizedText>
+      </Text>
       {renderChart(chart)}
       {footer}
     </Card>

@@ -13,7 +13,6 @@ import {
 import { translate } from '../../i18n';
 import type { FieldFocus } from '../fields/use-field-focus';
 import { getHeadlineTone, type Headline } from './headline-tone';
-import { MemoizedText } from './MemoizedText';
 
 /** The bar competes with the focused field for the little height that the keyboard leaves. */
 const MAXIMUM_FONT_SCALE = 1.3;
@@ -77,14 +76,14 @@ export function KeyboardBar({ headline, message, ...actionProps }: KeyboardBarPr
   return (
     <View testID="keyboard-bar" style={[styles.bar, headline && styles[getHeadlineTone(headline)]]}>
       <View accessible style={styles.summary}>
-        <MemoizedText
+        <Text
           variant={headline ? 'label' : 'caption'}
           color="textSecondary"
           numberOfLines={headline ? 1 : 2}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         >
           {headline?.label ?? message}
-        </MemoizedText>
+        </Text>
         {headline && (
           <HeadlineAmount variant="figure" color={getHeadlineTone(headline)}>
             {headline.value}

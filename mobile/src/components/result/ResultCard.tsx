@@ -2,10 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import type { LabelledText, ResultSummary } from '../../calculators/engine/result-view';
-import { Amount, Card, createStylesHook, HeadlineAmount, SPACING } from '../../design-system';
+import { Amount, Card, createStylesHook, HeadlineAmount, SPACING, Text } from '../../design-system';
 import { getColumnStyle } from './card-columns';
 import { getHeadlineTone } from './headline-tone';
-import { MemoizedText } from './MemoizedText';
 import { SplitBar } from './SplitBar';
 
 const Highlight = memo(function Highlight({
@@ -15,9 +14,9 @@ const Highlight = memo(function Highlight({
 }: LabelledText & { style: ViewStyle }) {
   return (
     <View style={style}>
-      <MemoizedText variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary">
         {label}
-      </MemoizedText>
+      </Text>
       <Amount variant="section">{value}</Amount>
     </View>
   );
@@ -29,14 +28,14 @@ export function ResultCard({ view }: { view: ResultSummary }): ReactElement {
   const tone = getHeadlineTone(headline);
   return (
     <Card accessible tone={tone} testID="result-card">
-      <MemoizedText variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary">
         {headline.label}
-      </MemoizedText>
+      </Text>
       <HeadlineAmount color={tone}>{headline.value}</HeadlineAmount>
       {headline.caption !== undefined && (
-        <MemoizedText variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary">
           {headline.caption}
-        </MemoizedText>
+        </Text>
       )}
       {shares.length > 0 && <SplitBar shares={shares} />}
       {highlights.length > 0 && (

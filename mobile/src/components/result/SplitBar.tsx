@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ShareView } from '../../calculators/engine/result-view';
-import { type ColorName, RADII, SPACING, useTheme } from '../../design-system';
+import { type ColorName, RADII, SPACING, Text, useTheme } from '../../design-system';
 import { getColumnStyle } from './card-columns';
-import { MemoizedText } from './MemoizedText';
 
 const SHARE_COLORS: readonly ColorName[] = ['primary', 'copper', 'blue', 'violet'];
 
@@ -22,12 +21,12 @@ const LegendItem = memo(function LegendItem({
     <View style={[getColumnStyle(itemCount), styles.legendItem]}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
       <View style={styles.legendText}>
-        <MemoizedText variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary">
           {label}
-        </MemoizedText>
-        <MemoizedText isTabular variant="label">
+        </Text>
+        <Text isTabular variant="label">
           {percent}
-        </MemoizedText>
+        </Text>
       </View>
     </View>
   );

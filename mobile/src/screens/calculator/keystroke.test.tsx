@@ -14,15 +14,16 @@ import { SETTLE_DELAY_MS } from '../../hooks/use-settled-announcement';
 
 jest.mock('../../design-system/Text', () => {
   const textModule = jest.requireActual('../../design-system/Text');
-  return { ...textModule, Text: jest.fn(textModule.Text) };
+  const { memo } = jest.requireActual('react');
+  return { ...textModule, Text: memo(jest.fn(textModule.Text.type)) };
 });
 
 /** Returns the text of each `Text` render that `action` causes. */
 function recordRenderedTexts(action) {
-  Text.mockClear();
+  Text.type.mockClear();
   action();
   advanceFrames();
-  return Text.mock.calls.map(([{ children }]) => children);
+  return Text.type.mock.calls.map(([{ children }]) => children);
 }
 
 jest.useFakeTimers();

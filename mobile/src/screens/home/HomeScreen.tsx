@@ -29,11 +29,11 @@ import { MarketStrip } from './MarketStrip';
 import { PinnedSection } from './PinnedSection';
 import { SearchResults } from './SearchResults';
 
-function RatePackBadge(): ReactElement {
+const HomeTitle = memo(function HomeTitle() {
   const navigation = useNavigation();
   const date = useAppSelector((state) => selectActivePack(state).effectiveDate);
   const label = translate('home.ratesAsOf', { date });
-  return (
+  const badge = (
     <Touchable
       aria-label={label}
       accessibilityHint={translate('home.ratesHint')}
@@ -43,7 +43,8 @@ function RatePackBadge(): ReactElement {
       <Pill tone="primary" icon="shield-checkmark" label={label} />
     </Touchable>
   );
-}
+  return <TabTitle title={translate('common.appName')} accessory={badge} />;
+});
 
 const Overview = memo(function Overview({ scrollRef }: ComponentProps<typeof PinnedSection>) {
   return (
@@ -93,7 +94,7 @@ export function HomeScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       >
-        <TabTitle title={translate('common.appName')} accessory={<RatePackBadge />} />
+        <HomeTitle />
         <SearchField
           label={translate('home.search.label')}
           clearLabel={translate('home.search.clear')}

@@ -35,8 +35,9 @@ function MatchList({
     <>
       <SectionHeader title={title} />
       <ListCard>
-        {matches.map((match) => (
-          <MatchRow key={match.id} {...match} />
+        {matches.map((match, index) => (
+          // An index key makes a keystroke update the rows in place, which is cheaper than mounting.
+          <MatchRow key={index} {...match} />
         ))}
       </ListCard>
     </>

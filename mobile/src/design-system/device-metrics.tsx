@@ -1,5 +1,12 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Keyboard, Platform, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { Dimensions, Keyboard, Platform, useWindowDimensions } from 'react-native';
 
 /** Replaces what the system reports, for a subtree. */
 export const DeviceOverridesContext = createContext<{
@@ -7,13 +14,28 @@ export const DeviceOverridesContext = createContext<{
   isKeyboardVisible?: boolean;
 }>({});
 
+const WindowMetricsContext = createContext<{ width: number; fontScale: number }>(
+  Dimensions.get('window'),
+);
+
+/** Subscribes to the window once. `useWindowDimensions` would subscribe once for every `Text`. */
+export function WindowMetricsProvider({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = useContext(DeviceOverridesContext).fontScale ?? systemFontScale;
+  const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
+  return <WindowMetricsContext value={metrics}>{children}</WindowMetricsContext>;
+}
+
+export function useWindowWidth(): number {
+  return useContext(WindowMetricsContext).width;
+}
+
 /**
  * Returns the user's font scale. `Text` and `TextField` apply it themselves, so that layout code
  * knows the rendered size: the native scaling of Android 14 and later is not linear.
  */
 export function useFontScale(): number {
-  const { fontScale } = useWindowDimensions();
-  return useContext(DeviceOverridesContext).fontScale ?? fontScale;
+  return useContext(WindowMetricsContext).fontScale;
 }
 
 /** Null while the keyboard is closed. A floating keyboard is open with a height of 0 or less. */
