@@ -88,12 +88,14 @@ def test_dashboard_of_an_empty_server_says_how_to_start(console):
     assert "No pack is published" in get_text(console.get("/console/"))
 
 
-def test_dashboard_lists_expired_and_unconfirmed_tables(app, console):
+@pytest.mark.parametrize(
+    "expected_text",
+    ["Expired Electricity tariff Expired on 31 Oct 2026", "Unconfirmed Bond maturities"],
+)
+def test_dashboard_lists_expired_and_unconfirmed_tables(app, console, expected_text):
     publish_test_pack(app, build_pack())
 
-    text = get_text(console.get("/console/"))
-
-    assert "Expired Electricity tariff Expired on 31 Oct 2026 Unconfirmed Bond maturities" in text
+    assert expected_text in get_text(console.get("/console/"))
 
 
 @pytest.mark.parametrize(("interval_days", "is_due"), [(10, False), (9, True)])
@@ -101,6 +103,17 @@ def test_table_is_due_the_day_after_its_review_interval(app, console, interval_d
     publish_test_pack(app, build_pack({("tables", "vat", "reviewIntervalDays"): interval_days}))
 
     assert ("Due for review VAT rate" in get_text(console.get("/console/"))) == is_due
+
+
+@pytest.mark.parametrize(
+    ("period", "is_due"), [("2026-11", True), ("2026-12", False), ("2026-09-30", False)]
+)
+def test_monthly_indicator_is_due_when_last_month_is_missing(app, console, period, is_due):
+    pack = build_pack()
+    point = pack["indicators"][0] | {"indicator": "inflation", "period": period}
+    publish_test_pack(app, pack | {"indicators": [point]})
+
+    assert ("Annual inflation No figure since" in get_text(console.get("/console/"))) == is_due
 
 
 @pytest.mark.parametrize(

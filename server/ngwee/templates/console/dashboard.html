@@ -7,7 +7,8 @@
 <section class="stack">
   {{ ui.section_header(title) }}
   {% call(table) ui.expandable_list(tables) %}
-  {{ ui.list_row(table.title, table.reason, url_for("tables.edit_table", table_id=table.table_id), icon_name, tone) }}
+  {% set url = url_for("tables.edit_indicator", name=table.table_id) if table.is_indicator else url_for("tables.edit_table", table_id=table.table_id) %}
+  {{ ui.list_row(table.title, table.reason, url, icon_name, tone) }}
   {% endcall %}
 </section>
 {% endif %}
