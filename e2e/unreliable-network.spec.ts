@@ -56,18 +56,18 @@ test('a late reply for one range does not replace the range chosen after it', as
   page,
 }) => {
   await app.launch({ route: EXCHANGE_RATES });
-  const monthUrl = `${feed.url}/fx/history?pair=USD&range=1M`;
+  const fiveYearUrl = `${feed.url}/fx/history?pair=USD&range=5Y`;
   const heldRoute = new Promise<Route>((resolve) => {
-    void page.route((url) => url.href === monthUrl, resolve);
+    void page.route((url) => url.href === fiveYearUrl, resolve);
   });
   const allChart = page.getByRole('slider', { name: /2006/ });
-  await page.getByRole('radio', { name: '1 month' }).tap();
-  const monthRoute = await heldRoute;
+  await page.getByRole('radio', { name: '5 years' }).tap();
+  const fiveYearRoute = await heldRoute;
   await page.getByRole('radio', { name: 'All', exact: true }).tap();
   await expect(allChart).toBeVisible();
 
-  await monthRoute.continue();
-  await expect.poll(() => app.listStorageKeys()).toContainEqual(expect.stringContaining('1M'));
+  await fiveYearRoute.continue();
+  await expect.poll(() => app.listStorageKeys()).toContainEqual(expect.stringContaining('5Y'));
 
   await expect(allChart).toBeVisible();
 });

@@ -125,9 +125,7 @@ export function ExchangeRatesScreen({ route }: RootScreenProps<'ExchangeRates'>)
           onChange={changeInputs}
         />
       </View>
-      {Object.keys(cachedRates).length > 0 && (
-        <CurrencyList selectedCurrency={currency} onSelect={selectCurrency} />
-      )}
+      <CurrencyList selectedCurrency={currency} isLive={isLive} onSelect={selectCurrency} />
       <RateReferences />
     </StackScreen>
   );

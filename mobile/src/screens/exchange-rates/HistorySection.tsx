@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -18,23 +18,12 @@ import {
 } from '../../design-system';
 import { LINE_CHART_HEIGHT, LineChart } from '../../design-system/charts/LineChart';
 import { formatDate } from '../../formatting/dates';
+import { useRateHistory } from '../../hooks/use-rate-history';
 import { translate } from '../../i18n';
 import { selectIsOnline } from '../../store/device-slice';
-import {
-  HISTORY_RANGES,
-  type HistoryRange,
-  toHistorySeries,
-} from '../../store/exchange-rate-cache';
-import {
-  selectCachedExchangeRates,
-  selectHistoryEntry,
-  selectLatestRates,
-} from '../../store/exchange-rates-slice';
-import {
-  loadCachedHistory,
-  refreshHistory,
-  refreshHistoryIfStale,
-} from '../../store/exchange-rates-thunks';
+import { HISTORY_RANGES, type HistoryRange } from '../../store/exchange-rate-cache';
+import { selectCachedExchangeRates } from '../../store/exchange-rates-slice';
+import { refreshHistory } from '../../store/exchange-rates-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const SUMMARY_HEIGHT = 57;
@@ -80,24 +69,17 @@ export function HistorySection({
 }: HistorySectionProps): ReactElement {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const importedAt = useAppSelector((state) => selectLatestRates(state)?.importedAt);
   const rateDate = useAppSelector((state) => selectCachedExchangeRates(state)[currency]?.date);
-  const { history, status } = useAppSelector((state) => selectHistoryEntry(state, currency, range));
-  const points = useMemo(() => toHistorySeries(history), [history]);
+  const { points, status } = useRateHistory(currency, range, isLive);
 
-  // A change of `importedAt` makes the range stale.
-  useEffect(() => {
-    const loadHistory = isLive ? refreshHistoryIfStale : loadCachedHistory;
-    void dispatch(loadHistory(currency, range));
-  }, [currency, dispatch, importedAt, isLive, range]);
-
+  const hasHistory = points.length > 0;
   const isLoading = isOnline && (status === 'idle' || status === 'loading');
   const lastDate = points.at(-1)?.date;
   const isBehind = lastDate !== undefined && rateDate !== undefined && lastDate < rateDate;
   const failure = status === 'empty' ? 'empty' : 'failed';
   return (
     <>
-      {history && (
+      {hasHistory && (
         <LineChart
           title={translate('exchangeRates.history.title', {
             name: getCurrencyText(currency, 'name'),
@@ -106,12 +88,12 @@ export function HistorySection({
           formatValue={formatExchangeRate}
         />
       )}
-      {!history && isLoading && (
+      {!hasHistory && isLoading && (
         <View accessible aria-busy aria-label={translate('exchangeRates.history.loading')}>
           <Skeleton height={LINE_CHART_HEIGHT} borderRadius={RADII.tile} />
         </View>
       )}
-      {!history && !isLoading && (
+      {!hasHistory && !isLoading && (
         <ChartMessage
           reason={isOnline ? failure : 'offline'}
           onRetry={() => void dispatch(refreshHistory(currency, range))}
@@ -123,7 +105,7 @@ export function HistorySection({
         value={range}
         onChange={onRangeChange}
       />
-      {!history && isLoading && <Skeleton height={SUMMARY_HEIGHT} borderRadius={RADII.tile} />}
+      {!hasHistory && isLoading && <Skeleton height={SUMMARY_HEIGHT} borderRadius={RADII.tile} />}
       <RangeSummary points={points} formatValue={formatExchangeRate} />
       {isBehind && !isLoading && (
         <Text variant="caption" color="warning">

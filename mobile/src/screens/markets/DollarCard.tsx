@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, ListCard, ListRow, SPACING, useScaledContentWidth } from '../../design-system';
@@ -6,26 +6,21 @@ import { Sparkline } from '../../design-system/charts/Sparkline';
 import { formatDate } from '../../formatting/dates';
 import { formatMoney } from '../../formatting/numbers';
 import { usePushScreen } from '../../hooks/use-push-screen';
+import { useRateHistory } from '../../hooks/use-rate-history';
 import { translate } from '../../i18n';
-import { DEFAULT_HISTORY_RANGE, toHistorySeries } from '../../store/exchange-rate-cache';
-import { selectDollarRate, selectHistoryEntry } from '../../store/exchange-rates-slice';
-import { loadCachedHistory } from '../../store/exchange-rates-thunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { DEFAULT_HISTORY_RANGE } from '../../store/exchange-rate-cache';
+import { selectDollarRate } from '../../store/exchange-rates-slice';
+import { useAppSelector } from '../../store/hooks';
 
 const MIN_WIDTH_FOR_SPARKLINE = 350;
 const SPARKLINE_WIDTH = 44;
 
 /** Opens Exchange rates. The sparkline comes from the cache and costs no request. */
 export function DollarCard(): ReactElement {
-  const dispatch = useAppDispatch();
   const pushScreen = usePushScreen();
   const hasRoom = useScaledContentWidth() >= MIN_WIDTH_FOR_SPARKLINE;
   const { rate, date } = useAppSelector(selectDollarRate);
-  const history = useAppSelector(
-    (state) => selectHistoryEntry(state, 'USD', DEFAULT_HISTORY_RANGE).history,
-  );
-  const points = useMemo(() => toHistorySeries(history), [history]);
-  useEffect(() => void dispatch(loadCachedHistory('USD', DEFAULT_HISTORY_RANGE)), [dispatch]);
+  const { points } = useRateHistory('USD', DEFAULT_HISTORY_RANGE, false);
   return (
     <ListCard>
       <ListRow
