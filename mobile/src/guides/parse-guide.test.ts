@@ -72,6 +72,12 @@ describe('placeholders', () => {
     expect(parseText(body)).toMatch(/^This part of the guide is not available/);
   });
 
+  test('section= limits an example to one section of the working', () => {
+    const [{ view, inputs }] = parseBody('{{example paye grossPay=12000 section=2}}').blocks;
+    expect(view.sections.map(({ title }) => title)).toEqual(['From gross to take-home']);
+    expect(inputs).toEqual({ grossPay: '12000' });
+  });
+
   test('calculations past the limit give the fallback', () => {
     const amounts = Array.from({ length: 21 }, (_, index) => index + 1);
     const body = amounts.map((amount) => `{{result vat vat amount=${amount}}}`).join(' ');

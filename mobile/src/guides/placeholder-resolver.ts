@@ -17,6 +17,8 @@ const PLACEHOLDER = /\{\{([^{}]*)\}\}/g;
 const BLOCK_PLACEHOLDER = /^\{\{\s*((?:table|example)\s[^{}]*)\}\}$/;
 /** Bounds the time that opening a guide can take. */
 const MAX_CALCULATION_COUNT = 20;
+/** A tool's later sections hold side figures, which would bury an example's point. */
+const DEFAULT_SECTION_COUNT = 2;
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -130,9 +132,17 @@ export class PlaceholderResolver {
     return formatQuantity(quantity);
   }
 
-  private createExampleBlock(toolId: string, options: Options): ExampleBlock {
+  private createExampleBlock(toolId: string, { section, ...options }: Options): ExampleBlock {
     const view = presentResult(this.evaluate(toolId, options));
-    return { kind: 'example', toolId, inputs: convertToInputs(options), view };
+    const sections = view.sections.filter((_section, index) =>
+      section === undefined ? index < DEFAULT_SECTION_COUNT : index + 1 === Number(section),
+    );
+    return {
+      kind: 'example',
+      toolId,
+      inputs: convertToInputs(options),
+      view: { ...view, sections },
+    };
   }
 
   private evaluate(toolId: string, options: Options): SuccessfulEvaluation {

@@ -7,7 +7,7 @@ export const MOBILE_MONEY_CHARGES: BundledGuide = {
   id: 'mobile-money-charges',
   categoryId: 'money',
   icon: 'phone-portrait',
-  title: 'Mobile money charges',
+  title: 'What mobile money costs',
   summary: 'Fees, the levy and sending with charges',
   keywords: 'momo, Airtel Money, MTN, Zamtel, send, withdraw, cash out, agent, levy, fee',
   bodyMarkdown: `

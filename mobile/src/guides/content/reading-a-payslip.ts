@@ -42,10 +42,9 @@ is worked out. [More about both](guide:napsa-and-nhima).
 
 Mutinta's gross pay is K12,000 a month, of which K9,000 is basic pay.
 
-{{example ${PAYSLIP}}}
+{{example ${PAYSLIP} section=2}}
 
-She takes home {{result takeHomePay ${PAYSLIP}}}. If her salary rose by K1,000, she would keep
-{{result takeHomeIncrease ${PAY_RISE}}} of the rise.
+If her salary rose by K1,000, she would keep {{result takeHomeIncrease ${PAY_RISE}}} of the rise.
 
 ## If your payslip is different
 

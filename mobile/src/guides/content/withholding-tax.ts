@@ -9,7 +9,7 @@ export const WITHHOLDING_TAX: BundledGuide = {
   id: 'withholding-tax',
   categoryId: 'tax',
   icon: 'cut',
-  title: 'Withholding Tax',
+  title: 'How Withholding Tax works',
   summary: 'Why you get less than you invoiced',
   keywords:
     'WHT, dividends, interest, commission, royalties, consultant, management fees, non-resident',

@@ -8,9 +8,6 @@ import type { ExampleBlock } from '../../guides/document';
 import { useOpenTool } from '../../hooks/use-open-tool';
 import { translate } from '../../i18n';
 
-/** A tool's later sections hold side figures, which would bury the guide's point. */
-const MAX_SECTION_COUNT = 2;
-
 /** A calculator's real result for the guide's inputs, and a button that opens it with them. */
 export function ExampleCard({ toolId, inputs, view }: ExampleBlock): ReactElement {
   const styles = useStyles();
@@ -26,7 +23,7 @@ export function ExampleCard({ toolId, inputs, view }: ExampleBlock): ReactElemen
         </HeadlineAmount>
       </View>
       <View style={styles.breakdown}>
-        {view.sections.slice(0, MAX_SECTION_COUNT).map(({ title, lines, total }, sectionIndex) => (
+        {view.sections.map(({ title, lines, total }, sectionIndex) => (
           <Fragment key={sectionIndex}>
             {title !== undefined && (
               <Text variant="label" color="textSecondary" style={styles.sectionTitle}>
