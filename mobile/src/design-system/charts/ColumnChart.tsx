@@ -21,6 +21,8 @@ const CHART_HEIGHT = 156;
 const SERIES_ACCENTS: readonly Accent[] = ['primary', 'copper', 'blue', 'violet'];
 const LABEL_STEPS = [1, 2, 5, 10];
 const SWATCH_SIZE = 8;
+/** A last column taller than the first by this factor is a growing balance, so it is selected. */
+const GROWTH_FACTOR = 1.05;
 
 interface Column {
   axisLabel: string;
@@ -49,9 +51,14 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
   const axis = computeValueAxis(0, Math.max(0, ...totals));
   const frame = computeChartFrame(metrics, CHART_HEIGHT, axis, formatMoneyTick);
   const slotWidth = frame.plotWidth / Math.max(values.length, 1);
+  const isGrowing = (totals.at(-1) ?? 0) > (totals[0] ?? 0) * GROWTH_FACTOR;
   return (
     <View onLayout={onLayout}>
-      <ColumnSelection {...props} slotWidth={slotWidth}>
+      <ColumnSelection
+        {...props}
+        slotWidth={slotWidth}
+        defaultIndex={isGrowing ? totals.length - 1 : 0}
+      >
         <ChartAxes frame={frame} bottomLabels={listColumnLabels(props.columns, frame, slotWidth)} />
         <View>
           <Svg width={frame.plotWidth} height={CHART_HEIGHT}>
@@ -87,16 +94,21 @@ function ColumnSelection({
   seriesLabels,
   columns,
   slotWidth,
+  defaultIndex,
   children,
-}: ColumnChartProps & { slotWidth: number; children: ReactNode }): ReactElement {
+}: ColumnChartProps & {
+  slotWidth: number;
+  defaultIndex: number;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [requestedIndex, setRequestedIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState<number>();
   const selectPosition = useCallback(
     (x: number) => setRequestedIndex(Math.floor(x / slotWidth)),
     [slotWidth],
   );
-  const index = clampNumber(requestedIndex, 0, columns.length - 1);
+  const index = clampNumber(requestedIndex ?? defaultIndex, 0, columns.length - 1);
   const column = columns[index];
   const entries = seriesLabels.map((label, seriesIndex) => ({
     label,

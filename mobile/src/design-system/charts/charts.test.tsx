@@ -60,6 +60,21 @@ it('steps through a line with accessibility actions', () => {
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'K9 · 1 Jan 2021' });
 });
 
+it.each([
+  [[1, 2, 3], 'Year 3, Loan K3, Interest K6'],
+  [[3, 3, 3], 'Year 1, Loan K3, Interest K6'],
+])('starts columns %j on "%s"', (values, text) => {
+  render(
+    <ColumnChart
+      title="Years"
+      seriesLabels={['Loan', 'Interest']}
+      columns={createColumns(values)}
+    />,
+    options,
+  );
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text });
+});
+
 it('keeps the selected column valid when the columns shrink', () => {
   const createChart = (values: number[]) => (
     <ColumnChart
@@ -68,7 +83,7 @@ it('keeps the selected column valid when the columns shrink', () => {
       columns={createColumns(values)}
     />
   );
-  render(createChart([1, 2, 3]), options);
+  render(createChart([3, 3, 3]), options);
   tapChart(10_000);
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'Year 3, Loan K3, Interest K6',

@@ -1,16 +1,16 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getProvenance } from '../../components/markets/provenance';
 import {
   Amount,
-  Divider,
   SPACING,
   Text,
   Touchable,
   useFontScale,
   useIsNarrowLayout,
 } from '../../design-system';
+import { ProgressBar } from '../../design-system/charts/BarChart';
 import { formatDate } from '../../formatting/dates';
 import { useOpenTool } from '../../hooks/use-open-tool';
 import { useRateReader } from '../../hooks/use-rate-reader';
@@ -19,7 +19,8 @@ import { MarketCard } from './MarketCard';
 import { listTenorRates, type TenorRate } from './tenor-rates';
 
 const TOOL_ID = 'government-bonds';
-const RATE_COLUMN_WIDTH = 68;
+const RATE_COLUMN_WIDTH = 80;
+const BAR_HEIGHT = 4;
 
 interface TableRowProps {
   term: ReactNode;
@@ -54,11 +55,13 @@ function Caption({ children }: { children: string }): ReactElement {
 interface BondRowProps {
   coupon: TenorRate;
   bondYield: TenorRate;
+  /** The yield that fills a bar. */
+  highestYield: number;
   /** The date in the card's header. A figure with another date shows its own. */
   cardDate: string;
 }
 
-function BondRow({ coupon, bondYield, cardDate }: BondRowProps): ReactElement {
+function BondRow({ coupon, bondYield, highestYield, cardDate }: BondRowProps): ReactElement {
   const openTool = useOpenTool();
   const dates = [...new Set([coupon.asOf, bondYield.asOf])];
   const ownDate = dates.some((date) => date !== cardDate)
@@ -85,6 +88,7 @@ function BondRow({ coupon, bondYield, cardDate }: BondRowProps): ReactElement {
         coupon={<Amount variant="body">{coupon.rate}</Amount>}
         yieldRate={<Amount>{bondYield.rate}</Amount>}
       />
+      <ProgressBar fraction={bondYield.value / highestYield} height={BAR_HEIGHT} />
     </Touchable>
   );
 }
@@ -94,6 +98,7 @@ export function BondsCard(): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const cardDate = rates.getRevision('bond-yields').asOf;
   const yields = listTenorRates(rates, 'bond-yields');
+  const highestYield = Math.max(...yields.map(({ value }) => value));
   return (
     <MarketCard
       title={translate('markets.bonds.title')}
@@ -103,8 +108,8 @@ export function BondsCard(): ReactElement {
       actionLabel={translate('markets.bonds.action')}
     >
       <Caption>{translate('markets.bonds.help')}</Caption>
-      <View style={styles.table}>
-        <View aria-hidden style={styles.header}>
+      <View>
+        <View aria-hidden>
           <TableRow
             term={!isNarrow && <Caption>{translate('markets.bonds.term')}</Caption>}
             coupon={<Caption>{translate('markets.bonds.coupon')}</Caption>}
@@ -115,10 +120,13 @@ export function BondsCard(): ReactElement {
           const bondYield = yields.find(({ tenor }) => tenor === coupon.tenor);
           return (
             bondYield && (
-              <Fragment key={coupon.tenor}>
-                <Divider />
-                <BondRow coupon={coupon} bondYield={bondYield} cardDate={cardDate} />
-              </Fragment>
+              <BondRow
+                key={coupon.tenor}
+                coupon={coupon}
+                bondYield={bondYield}
+                highestYield={highestYield}
+                cardDate={cardDate}
+              />
             )
           );
         })}
@@ -128,9 +136,7 @@ export function BondsCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  table: { marginBottom: -SPACING.sm },
-  header: { paddingBottom: SPACING.sm },
-  touchableRow: { justifyContent: 'center', paddingVertical: SPACING.xs },
+  touchableRow: { justifyContent: 'center', gap: 6, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   rate: { alignItems: 'flex-end' },

@@ -7,6 +7,8 @@ export interface TenorRate {
   tenor: string;
   label: string;
   rate: string;
+  /** `rate` as a fraction. */
+  value: number;
   /** The figure's own date, which can be older than its table's. */
   asOf: string;
 }
@@ -26,6 +28,7 @@ export function listTenorRates(
       tenor,
       label: row.label ?? tenor,
       rate: formatPercent(new Decimal(row.rate).times(100), 2, 4),
+      value: row.rate,
       asOf: row.asOf ?? revision.asOf,
     };
   });
