@@ -17,6 +17,14 @@ export const CATEGORY_APPEARANCES: Readonly<Record<CategoryId, Appearance>> = {
   loans: { icon: 'cash', accent: 'blue' },
 };
 
+/** Tools of other categories that users also look for in a category. */
+export const RELATED_TOOL_IDS: Readonly<Partial<Record<CategoryId, readonly string[]>>> = {
+  money: ['exchange-rates'],
+  tax: ['paye', 'vehicle-import-duty', 'road-tax'],
+  transport: ['fuel-prices', 'presumptive-tax'],
+  household: ['mobile-money', 'trip-fuel-cost'],
+};
+
 export const LEARN_APPEARANCE: Appearance = { icon: 'book', accent: 'violet' };
 
 export function getGuideAppearance(guide: {

@@ -12,9 +12,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translate } from '../i18n';
 import { IconButton } from './Button';
 import { useIsKeyboardVisible } from './device-metrics';
+import { useContentWidth } from './layout';
 import { Text } from './Text';
+import { estimateTextWidth } from './text-metrics';
 import { createStylesHook } from './theme';
-import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from './tokens';
+import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING, TYPOGRAPHY } from './tokens';
+
+/** The width that the back button and the action take between the gutters. */
+const HEADER_BUTTONS_WIDTH = 2 * (MIN_TOUCH_TARGET + SPACING.xs - GUTTER);
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 const CENTERED_COLUMN: ViewStyle = {
   width: '100%',
@@ -102,6 +108,24 @@ export function TabScreen({
   );
 }
 
+/** A title that would wrap is set one size smaller. */
+function HeaderTitle({ title }: { title: string }): ReactElement {
+  const styles = useStyles();
+  const availableWidth = useContentWidth() - HEADER_BUTTONS_WIDTH;
+  const isLong = estimateTextWidth(title) * TYPOGRAPHY.header.fontSize > availableWidth;
+  return (
+    <Text
+      role="heading"
+      variant={isLong ? 'section' : 'header'}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      numberOfLines={2}
+      style={styles.headerTitle}
+    >
+      {title}
+    </Text>
+  );
+}
+
 interface StackScreenProps extends ScreenProps {
   /** An `IconButton` at the end of the header. */
   headerAction?: ReactNode;
@@ -134,9 +158,7 @@ export function StackScreen({
             label={translate('common.back')}
             onPress={() => navigation.goBack()}
           />
-          <Text role="heading" variant="header" numberOfLines={2} style={styles.headerTitle}>
-            {title}
-          </Text>
+          <HeaderTitle title={title} />
           {headerAction}
         </View>
         {isScrollable ? (

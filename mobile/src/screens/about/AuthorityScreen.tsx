@@ -70,14 +70,16 @@ function AuthoritySections({ authority }: { authority: Authority }): ReactElemen
   const pack = useAppSelector(selectActivePack);
   const today = useAppSelector(selectToday);
   const { documents, figures, toolIds } = getAuthorityDetails(authority, pack, today);
+  // Several sources can cite one page, which is listed once.
+  const titlesByUrl = new Map(documents.map(({ url, title }) => [url, title]));
   return (
     <>
       <ListCard>
         <LinkRow title={translate('about.sources.website')} url={authority.url} />
-        {documents
-          .filter(({ url }) => url !== authority.url)
-          .map(({ id, title, url }) => (
-            <LinkRow key={id} title={title} url={url} />
+        {[...titlesByUrl]
+          .filter(([url]) => url !== authority.url)
+          .map(([url, title]) => (
+            <LinkRow key={url} title={title} url={url} />
           ))}
       </ListCard>
       <ToolSection title={translate('about.sources.tools')} entries={findCatalogEntries(toolIds)} />

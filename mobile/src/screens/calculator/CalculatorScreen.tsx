@@ -7,10 +7,10 @@ import { getToolTitle } from '../../calculators/engine/tool-text';
 import { findTool } from '../../calculators/registry';
 import { createFormValues, type FormValues } from '../../components/fields/form-values';
 import { useFieldFocus } from '../../components/fields/use-field-focus';
-import { GuideRow } from '../../components/GuideRow';
+import { GuideSection } from '../../components/GuideSection';
 import { PinButton } from '../../components/PinButton';
 import { Disclaimer } from '../../components/result/Disclaimer';
-import { EmptyState, ListCard, StackScreen } from '../../design-system';
+import { EmptyState, StackScreen } from '../../design-system';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CalculationProvider } from './calculation-context';
@@ -35,9 +35,7 @@ function Calculator({ tool, inputs }: { tool: Tool; inputs?: RawInputs }): React
       >
         <CalculatorForm ref={formRef} control={control} setValue={setValue} focus={focus} />
         <CalculatorResult getValues={getValues} />
-        <ListCard>
-          <GuideRow guideId={tool.guideId} />
-        </ListCard>
+        <GuideSection guideIds={[tool.guideId]} />
         <Disclaimer />
       </StackScreen>
     </CalculationProvider>

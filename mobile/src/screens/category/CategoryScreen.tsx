@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { listCatalogEntries } from '../../catalog/catalog';
-import { GuideRow } from '../../components/GuideRow';
+import { findCatalogEntries, listCatalogEntries } from '../../catalog/catalog';
+import { RELATED_TOOL_IDS } from '../../catalog/categories';
+import { GuideSection } from '../../components/GuideSection';
 import { NextDueDateCard } from '../../components/NextDueDateCard';
 import { ToolRow } from '../../components/ToolRow';
-import { ListCard, SectionHeader, StackScreen, Text } from '../../design-system';
+import { ToolSection } from '../../components/ToolSection';
+import { ListCard, StackScreen, Text } from '../../design-system';
 import { translate } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -21,12 +23,11 @@ export function CategoryScreen({ route }: RootScreenProps<'Category'>): ReactEle
           <ToolRow key={entry.id} entry={entry} />
         ))}
       </ListCard>
-      <SectionHeader title={translate('home.relatedGuides')} />
-      <ListCard>
-        {guideIds.map((guideId) => (
-          <GuideRow key={guideId} guideId={guideId} />
-        ))}
-      </ListCard>
+      <ToolSection
+        title={translate('home.relatedTools')}
+        entries={findCatalogEntries(RELATED_TOOL_IDS[categoryId] ?? [])}
+      />
+      <GuideSection guideIds={guideIds} />
     </StackScreen>
   );
 }

@@ -2,10 +2,10 @@ import { memo } from 'react';
 
 import { listExchangeRateSources } from '../../calculators/exchange/conversion';
 import { CURRENCIES, formatRateCredit } from '../../calculators/exchange/currencies';
-import { GuideRow } from '../../components/GuideRow';
+import { GuideSection } from '../../components/GuideSection';
 import { Disclaimer } from '../../components/result/Disclaimer';
 import { SourceList } from '../../components/result/SourceList';
-import { ListCard, Text } from '../../design-system';
+import { Text } from '../../design-system';
 import { getNewestDate } from '../../store/exchange-rate-cache';
 import { selectLatestRates } from '../../store/exchange-rates-slice';
 import { useAppSelector } from '../../store/hooks';
@@ -25,9 +25,7 @@ export const RateReferences = memo(function RateReferences() {
           <SourceList sources={listExchangeRateSources(pack, getNewestDate(latest))} />
         </>
       )}
-      <ListCard>
-        <GuideRow guideId="inflation-and-the-kwacha" />
-      </ListCard>
+      <GuideSection guideIds={['inflation-and-the-kwacha']} />
       <Disclaimer />
     </>
   );
