@@ -5,6 +5,7 @@ export type RawInputs = Readonly<Record<string, string | boolean | undefined>>;
 
 export type FieldUnit =
   | 'kwacha'
+  // An amount in the currency that the tool's `currency` field chooses.
   | 'foreignCurrency'
   | 'percent'
   | 'exchangeRate'

@@ -48,6 +48,7 @@ export const loanAffordabilityTool = defineTool({
           createMoneyLine('loan-affordability.debts', monthlyDebtPayment),
         ],
         isOverBudget ? 'loan-affordability.overBudget' : 'loan-affordability.outputs.maxInstalment',
+        'loan-affordability.budgetTitle',
       ),
     ];
     const outputs = { maxLoan: asMoney(maxLoan), maxInstalment: asMoney(maxInstalment) };
@@ -71,7 +72,14 @@ export const loanAffordabilityTool = defineTool({
       highlights: [
         createHighlight('loan-affordability.outputs.maxInstalment', outputs.maxInstalment),
       ],
-      sections: [...sections, createSummedSection(loanLines, 'loan-affordability.outputs.maxLoan')],
+      sections: [
+        ...sections,
+        createSummedSection(
+          loanLines,
+          'loan-affordability.outputs.maxLoan',
+          'loan-affordability.loanTitle',
+        ),
+      ],
       nextTool: createNextTool('personal-loan', 'loan-affordability.nextTool', {
         principal: maxLoan,
         annualRate,

@@ -46,8 +46,12 @@ export const sendWithChargesTool = defineTool({
         createHighlight('send-with-charges.cash', asMoney(cashAmount)),
       ],
       sections: [
-        createSummedSection(receiverLines, 'send-with-charges.outputs.sendAmount'),
-        createSummedSection(senderLines, 'charges.totalCost'),
+        createSummedSection(
+          receiverLines,
+          'send-with-charges.outputs.sendAmount',
+          'send-with-charges.receiverTitle',
+        ),
+        createSummedSection(senderLines, 'charges.totalCost', 'send-with-charges.senderTitle'),
       ],
       notes: [createInfoNote('send-with-charges.sameNetwork')],
     };

@@ -39,7 +39,7 @@ test.each([
 });
 
 test.each([
-  [{ statedPaye: '15715.59' }, 'NAPSA is taken off before tax'],
+  [{ statedPaye: '15715.59' }, 'after NAPSA was taken off'],
   [{ statedPaye: '16126' }, 'earlier tax bands of 1 Jan 2024'],
   [{ statedPaye: '100' }, 'year-to-date tables'],
   [{ statedNapsa: '1708.20' }, '2025 ceiling of K34,164'],

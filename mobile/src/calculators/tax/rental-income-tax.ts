@@ -46,12 +46,19 @@ export const rentalIncomeTaxTool = defineTool({
       createSummedSection(
         [rentLine, createDeductionLine('terms.tax', bandTax.tax)],
         'rental-income-tax.outputs.netIncome',
+        'rental-income-tax.netIncomeTitle',
       ),
     ];
     const highlights = [createHighlight('rental-income-tax.outputs.netIncome', outputs.netIncome)];
     if (chargesVat) {
       const vatLine = createMoneyLine('terms.vat', vat, describeRateOnBase(rent, vatRate));
-      sections.push(createSummedSection([rentLine, vatLine], 'rental-income-tax.tenantPays'));
+      sections.push(
+        createSummedSection(
+          [rentLine, vatLine],
+          'rental-income-tax.tenantPays',
+          'rental-income-tax.invoiceTitle',
+        ),
+      );
       highlights.push(createHighlight('rental-income-tax.outputs.vat', outputs.vat));
     }
     return {

@@ -150,10 +150,7 @@ export const vehicleImportDutyTool = defineTool({
         ...Object.fromEntries(CHARGE_KEYS.map((key) => [key, asMoney(taxes[key].amount)])),
         totalTaxes: asMoney(taxes.total),
       },
-      highlights: [
-        createHighlight('vehicle-import-duty.vehicleCost', asMoney(cif)),
-        createHighlight('vehicle-import-duty.outputs.totalTaxes', asMoney(taxes.total)),
-      ],
+      highlights: [createHighlight('vehicle-import-duty.outputs.totalTaxes', asMoney(taxes.total))],
       shares: [
         { label: createMessage('vehicle-import-duty.shares.vehicle'), value: cif },
         { label: createMessage('vehicle-import-duty.shares.taxes'), value: taxes.total },

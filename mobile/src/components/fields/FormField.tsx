@@ -18,6 +18,8 @@ interface FormFieldOwnProps extends Omit<FormFieldProps<Field>, 'field' | 'label
   state: FieldState;
   /** True if the field's value, or its lack of one, prevents a result. */
   isBlocking: boolean;
+  /** The value of the tool's `currency` field, if it has one. */
+  currency: string | undefined;
 }
 
 /** Reduces a `FieldState`, which is new on each keystroke, to the props of a memoised input. */
@@ -25,6 +27,7 @@ export function FormField({
   state,
   focus,
   isBlocking,
+  currency,
   ...ownProps
 }: FormFieldOwnProps): ReactElement {
   const { field, value } = state;
@@ -49,6 +52,7 @@ export function FormField({
           {...props}
           field={field}
           focus={focus}
+          currency={field.unit === 'foreignCurrency' ? currency : undefined}
           valueText={isNumeric ? formatFieldNumber(field, value) : undefined}
           placeholder={isOptional ? translate('calculator.form.optional') : undefined}
         />

@@ -15,6 +15,8 @@ interface NumberInputProps extends FormFieldProps<NumericField> {
   valueText: string | undefined;
   /** Shown while the field is empty and has no default. */
   placeholder: string | undefined;
+  /** The currency code of a `foreignCurrency` field, which is drawn as its prefix. */
+  currency: string | undefined;
 }
 
 /** Shows the typed text untouched while it has focus, and the parsed value otherwise. */
@@ -24,6 +26,7 @@ export const NumberInput = memo(function NumberInput({
   focus,
   valueText,
   placeholder,
+  currency,
   label,
   help,
   error,
@@ -55,7 +58,7 @@ export const NumberInput = memo(function NumberInput({
         help={help}
         error={error}
         width={width}
-        {...getFieldAffixes(field)}
+        {...(currency === undefined ? getFieldAffixes(field) : { prefix: currency })}
         value={currentDraft.text}
         placeholder={isBlank ? (valueText ?? placeholder) : undefined}
         variant={isBlank && valueText === undefined ? 'text' : 'amount'}

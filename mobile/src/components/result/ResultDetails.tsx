@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { ResultView } from '../../calculators/engine/result-view';
 import { Card } from '../../design-system';
+import { translate } from '../../i18n';
 import { BreakdownCard } from './BreakdownCard';
 import { ChartCard } from './ChartCard';
 import { ResultNotes } from './ResultNotes';
@@ -20,7 +21,11 @@ export function ResultDetails({ view, scheduleLink }: ResultDetailsProps): React
       <ResultNotes notes={notes} tone="warning" />
       {chart && <ChartCard chart={chart} footer={scheduleLink} />}
       {sections.map((section, index) => (
-        <BreakdownCard key={index} {...section} />
+        <BreakdownCard
+          key={index}
+          {...section}
+          title={section.title ?? (index === 0 ? translate('calculator.workingTitle') : undefined)}
+        />
       ))}
       {!chart && Boolean(scheduleLink) && <Card>{scheduleLink}</Card>}
       <ResultNotes notes={notes} tone="stale" />

@@ -1,8 +1,11 @@
 import type { LabelledText, LineView } from '../../calculators/engine/result-view';
 
-/** Returns `label: value`. A label that is a question takes no colon. */
+/** Returns `label: value`. A question takes no colon, and a label that has one takes a comma. */
 export function formatLabelledText({ label, value }: LabelledText): string {
-  return label.endsWith('?') ? `${label} ${value}` : `${label}: ${value}`;
+  if (label.endsWith('?')) {
+    return `${label} ${value}`;
+  }
+  return label.includes(':') ? `${label}, ${value}` : `${label}: ${value}`;
 }
 
 /** Returns a breakdown line as one sentence, for screen readers and shared text. */
@@ -10,5 +13,5 @@ export function formatLineText({ label, working, value, isEquation }: LineView):
   if (isEquation) {
     return `${label} = ${value}`;
   }
-  return formatLabelledText({ label: working ? `${label} (${working})` : label, value });
+  return formatLabelledText({ label, value: working ? `${value} (${working})` : value });
 }

@@ -21,11 +21,11 @@ test('the text has the outputs, the inputs, the working, the pack date and the d
     '',
     'Based on',
     'Amount: K1,165.00',
-    'Does the amount include VAT? Includes VAT',
+    'This amount: Includes VAT',
     'Invoice date: 11 Jan 2027',
     '',
-    'Net, before VAT (K1,165 ÷ 1.165): K1,000.00',
-    'VAT at 16.5% (K1,165 − K1,000): K165.00',
+    'Net, before VAT: K1,000.00 (K1,165 ÷ 1.165)',
+    'VAT at 16.5%: K165.00 (K1,165 − K1,000)',
     'Total with VAT: K1,165.00',
     '',
     'Calculated with Ngwee. Rates as of 2027-01-01.',
@@ -45,6 +45,14 @@ test('a comparison lists every bar', () => {
   expect(shareSample('mobile-money-comparison')).toContain(
     'MTN MoMo: K30.00\nAirtel Money: K35.00\nZamtel: K35.00',
   );
+});
+
+test('a label that is a question takes no colon', () => {
+  expect(shareSample('withholding-tax')).toContain('Who is being paid? Resident');
+});
+
+test('a label with a colon is followed by a comma', () => {
+  expect(shareSample('mobile-money-comparison')).toContain('Cheapest: MTN MoMo, K30.00');
 });
 
 test('the label of a saved result comes first', () => {

@@ -35,7 +35,7 @@ export function createShareText({ title, label, view, packDate }: SharedResult):
   const paragraphs: Paragraph[] = [
     [label, title],
     [formatLabelledText(headline), headline.caption, ...highlights.map(formatLabelledText)],
-    [translate('calculator.share.inputsTitle'), ...inputs.map(formatLabelledText)],
+    [translate('calculator.inputsTitle'), ...inputs.map(formatLabelledText)],
     ...sections.map(listSectionLines),
     listChartLines(chart),
     ...notes.map(({ text }) => [text]),

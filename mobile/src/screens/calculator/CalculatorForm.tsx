@@ -46,6 +46,7 @@ export function CalculatorForm({
     [setValue],
   );
 
+  const currency = fields.find(({ field }) => field.key === 'currency')?.value?.toString();
   const advancedFields = fields.filter(({ field }) => field.isAdvanced);
   const changedCount = advancedFields.filter(({ isEmpty }) => !isEmpty).length;
   const hasAdvancedError = advancedFields.some(
@@ -79,6 +80,7 @@ export function CalculatorForm({
             control={control}
             focus={focus}
             state={state}
+            currency={currency}
             error={fieldErrors[key]}
             isBlocking={errors?.[key] !== undefined}
             width={pairedKeys.includes(key) ? halfWidth : fullWidth}

@@ -61,7 +61,7 @@ function Comparison({
     value === currentView.headline.value
       ? translate('saved.recalculation.sameValue')
       : translate('saved.recalculation.previousValue', { value });
-  const headline = { ...currentView.headline, caption };
+  const headline = { ...currentView.headline, caption: changes.length > 0 ? caption : undefined };
   const addedNotes = currentView.notes.filter(({ text }) =>
     savedView.notes.every((note) => note.text !== text),
   );
