@@ -10,6 +10,11 @@ async function launchWithRates(app: PreviewApp, hasKeyboard = false): Promise<vo
 
 defineScenes('exchange-rates', {
   live: ({ app }) => launchWithRates(app),
+  'all-years': async ({ app, page }) => {
+    await launchWithRates(app);
+    await page.getByRole('radio', { name: 'All', exact: true }).click();
+    await page.getByRole('slider', { name: /2006/ }).waitFor();
+  },
   'all-selected-point': async ({ app, page }) => {
     await launchWithRates(app);
     await page.getByRole('radio', { name: 'All', exact: true }).click();
@@ -57,6 +62,11 @@ defineScenes('exchange-rates', {
     feed.setScenario({ fx: 'error' });
     await app.launch({ route });
     await app.getByText('Try again').waitFor();
+  },
+  'empty-feed': async ({ app, feed }) => {
+    feed.setScenario({ fx: 'empty' });
+    await app.launch({ route });
+    await app.getByText(/has no rates yet/).waitFor();
   },
   keyboard: async ({ app, page }) => {
     await launchWithRates(app, true);

@@ -1,3 +1,4 @@
+import { CATEGORY_IDS } from '../../mobile/src/calculators/engine/tool';
 import { defineScenes } from '../support/scenes';
 
 const PINS = ['paye', 'electricity-units', 'mobile-money'];
@@ -29,10 +30,8 @@ defineScenes('home', {
   },
 });
 
-defineScenes('category', {
-  tax: ({ app }) => app.launch({ route: { name: 'Category', params: { categoryId: 'tax' } } }),
-  salary: ({ app }) =>
-    app.launch({ route: { name: 'Category', params: { categoryId: 'salary' } } }),
-  investments: ({ app }) =>
-    app.launch({ route: { name: 'Category', params: { categoryId: 'investments' } } }),
-});
+for (const categoryId of CATEGORY_IDS) {
+  defineScenes('category', {
+    [categoryId]: ({ app }) => app.launch({ route: { name: 'Category', params: { categoryId } } }),
+  });
+}

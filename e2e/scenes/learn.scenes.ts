@@ -10,6 +10,7 @@ defineScenes('learn', {
   'guide-payslip': ({ app }) => openGuide(app, 'reading-a-payslip'),
   'guide-zesco': ({ app }) => openGuide(app, 'zesco-tokens'),
   'guide-business': ({ app }) => openGuide(app, 'small-business-taxes'),
+  'guide-importing': ({ app }) => openGuide(app, 'importing-a-car'),
   'guide-missing': ({ app }) => openGuide(app, 'withdrawn-guide'),
 });
 

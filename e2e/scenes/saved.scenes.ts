@@ -41,13 +41,21 @@ async function showList(app: PreviewApp, storage: Record<string, unknown>): Prom
   await app.getByText('New job offer').waitFor();
 }
 
-async function showSnapshot(app: PreviewApp, savedResultId: string): Promise<void> {
-  await app.launch({ route: { name: 'SavedResult', params: { savedResultId } }, storage: STORAGE });
+async function showSnapshot(
+  app: PreviewApp,
+  savedResultId: string,
+  storage = STORAGE,
+): Promise<void> {
+  await app.launch({ route: { name: 'SavedResult', params: { savedResultId } }, storage });
   await app.page.getByTestId('result-card').waitFor();
 }
 
-async function showRecalculation(app: PreviewApp, savedResultId: string): Promise<void> {
-  await showSnapshot(app, savedResultId);
+async function showRecalculation(
+  app: PreviewApp,
+  savedResultId: string,
+  storage = STORAGE,
+): Promise<void> {
+  await showSnapshot(app, savedResultId, storage);
   await app.page.getByRole('button', { name: 'Recalculate with current rates' }).click();
   await app.page.getByRole('button', { name: 'Open in calculator' }).waitFor();
 }
@@ -74,6 +82,11 @@ defineScenes('saved', {
   },
   recalculated: ({ app }) => showRecalculation(app, 'payslip'),
   'recalculated-unchanged': ({ app }) => showRecalculation(app, 'paye'),
+  async 'recalculation-refused'({ app }) {
+    const result = { ...PAYSLIP, inputs: { grossPay: '40,000', payDate: '1990-01-31' } };
+    await showRecalculation(app, result.id, toStoredValues([result]));
+    await app.getByText('This could not be recalculated').waitFor();
+  },
   async swiped({ app, page }) {
     await showList(app, STORAGE);
     await app.touch.swipe(app.getByText('Bank loan offer'), { x: -70 });
