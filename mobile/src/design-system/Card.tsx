@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from './theme';
@@ -25,10 +25,10 @@ export function TouchableCard({ style, ...touchableProps }: TouchableProps): Rea
   return <Touchable {...touchableProps} style={[styles.card, style]} />;
 }
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+export const Divider = memo(function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   return <View style={[styles.divider, style]} />;
-}
+});
 
 /** A card of rows, such as `ListRow`s, with a divider between consecutive children. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {

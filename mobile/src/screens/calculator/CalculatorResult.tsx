@@ -8,11 +8,11 @@ import { formatLabelledText } from '../../components/result/line-text';
 import { ResultCard } from '../../components/result/ResultCard';
 import { SourceList } from '../../components/result/SourceList';
 import { useSettledAnnouncement } from '../../hooks/use-settled-announcement';
+import { useValueAfterPaint } from '../../hooks/use-value-after-paint';
 import { useCalculation } from './calculation-context';
 import { CalculatorDetails } from './CalculatorDetails';
 import type { FormFeedback } from './form-feedback';
 import { StatusCard } from './StatusCard';
-import { useValueAfterPaint } from './use-value-after-paint';
 
 /** Returns the first field error, or why there is no result. An unfilled form is not a problem. */
 function describeProblem(

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { advanceFrames } from '../../../test-support/calculator-screen';
 import { renderApp } from '../../../test-support/render-app';
 
 const OFFLINE_TEXT = 'Offline. Calculators and guides still work.';
@@ -37,6 +38,16 @@ test('search replaces the categories with tools and guides', async () => {
   expect(screen.getByRole('button', { name: 'Electricity units' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Why a second token buys less' })).toBeOnTheScreen();
   expect(screen.queryByText('All tools')).toBeNull();
+});
+
+test('the first rows show with the keystroke, and the rest after that frame', async () => {
+  await renderApp();
+  typeQuery('loan');
+  expect(screen.getByRole('button', { name: 'Personal loan' })).toBeOnTheScreen();
+  expect(screen.queryByText('Guides')).toBeNull();
+
+  advanceFrames();
+  expect(screen.getByText('Guides')).toBeOnTheScreen();
 });
 
 test('a search without a match offers the way back', async () => {

@@ -7,14 +7,28 @@ import { GuideRow } from '../../components/GuideRow';
 import { TaxCalendarRow } from '../../components/TaxCalendarRow';
 import { ToolRow } from '../../components/ToolRow';
 import { EmptyState, ListCard, SectionHeader } from '../../design-system';
+import { useValueAfterPaint } from '../../hooks/use-value-after-paint';
 import { translate } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectActivePack } from '../../store/rate-pack-slice';
 
 const MAX_TOOL_COUNT = 10;
 const MAX_GUIDE_COUNT = 4;
+/** The rows that fit above the keyboard paint with the keystroke. The rest follow that paint. */
+const IMMEDIATE_ROW_COUNT = 5;
 /** A screen reader hears the count once typing pauses, not on each keystroke. */
 const ANNOUNCEMENT_DELAY_MS = 1000;
+
+const isGuide = ({ kind }: SearchMatch): boolean => kind === 'guide';
+const isTool = (match: SearchMatch): boolean => !isGuide(match);
+
+/** Returns the matches to show, in display order. */
+function limitMatches(matches: SearchMatch[]): SearchMatch[] {
+  return [
+    ...matches.filter(isTool).slice(0, MAX_TOOL_COUNT),
+    ...matches.filter(isGuide).slice(0, MAX_GUIDE_COUNT),
+  ];
+}
 
 const MatchRow = memo(function MatchRow({ kind, id }: SearchMatch) {
   if (kind === 'guide') return <GuideRow guideId={id} />;
@@ -51,10 +65,13 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, onClear }: SearchResultsProps): ReactElement {
   const pack = useAppSelector(selectActivePack);
-  const matches = useMemo(() => searchCatalog(query, pack), [query, pack]);
-  const tools = matches.filter(({ kind }) => kind !== 'guide').slice(0, MAX_TOOL_COUNT);
-  const guides = matches.filter(({ kind }) => kind === 'guide').slice(0, MAX_GUIDE_COUNT);
-  const count = tools.length + guides.length;
+  const matches = useMemo(() => limitMatches(searchCatalog(query, pack)), [query, pack]);
+  const count = matches.length;
+  const deferredMatches = useValueAfterPaint(matches, []);
+  const rows = [
+    ...matches.slice(0, IMMEDIATE_ROW_COUNT),
+    ...deferredMatches.slice(IMMEDIATE_ROW_COUNT, count),
+  ];
 
   useEffect(() => {
     const timer = setTimeout(
@@ -80,8 +97,8 @@ export function SearchResults({ query, onClear }: SearchResultsProps): ReactElem
   }
   return (
     <>
-      <MatchList title={translate('home.search.tools')} matches={tools} />
-      <MatchList title={translate('home.search.guides')} matches={guides} />
+      <MatchList title={translate('home.search.tools')} matches={rows.filter(isTool)} />
+      <MatchList title={translate('home.search.guides')} matches={rows.filter(isGuide)} />
     </>
   );
 }
