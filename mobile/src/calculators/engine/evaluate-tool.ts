@@ -51,11 +51,13 @@ function describeMissingRate({ table, date }: MissingRateError, fields: FieldSta
 export function evaluateTool(
   tool: Tool,
   rawInputs: RawInputs,
-  environment: Environment,
+  { pack, today, exchangeRates }: Environment,
 ): Evaluation {
-  const rates = new RateReader(environment.pack, environment.today);
+  const rates = new RateReader(pack, today);
   const context: ToolContext = {
-    ...environment,
+    pack,
+    today,
+    exchangeRates,
     rates,
     isProvided: (key) => !isRawValueEmpty(rawInputs[key]),
   };

@@ -28,12 +28,17 @@ import {
   getDeductionOutputs,
 } from './payslip-breakdown';
 
+const MONTH_COUNT = asNumber(MONTHS_PER_YEAR);
+
 function createOverviewSection(payslip: Payslip, takeHomePay: Decimal): BreakdownSection {
   const { grossPay, paye } = payslip;
   const effectiveRate = grossPay.isZero() ? ZERO : paye.tax.times(HUNDRED).dividedBy(grossPay);
-  const months = asNumber(MONTHS_PER_YEAR);
   const createYearlyLine = (label: ToolTextKey, amount: Decimal): BreakdownLine =>
-    createMoneyLine(label, amount.times(months.value), describeProduct(asKwacha(amount), months));
+    createMoneyLine(
+      label,
+      amount.times(MONTH_COUNT.value),
+      describeProduct(asKwacha(amount), MONTH_COUNT),
+    );
   return {
     title: createMessage('paye.overviewTitle'),
     lines: [
