@@ -95,6 +95,7 @@ export const tripFuelCostTool = defineTool({
             ),
           ],
           'trip-fuel-cost.outputs.totalCost',
+          'trip-fuel-cost.costTitle',
         ),
         ...(isShared ? [{ lines: [perPersonLine] }] : []),
       ],

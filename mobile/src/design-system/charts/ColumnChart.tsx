@@ -135,19 +135,21 @@ function ColumnSelection({
         <Text variant="label" style={styles.columnLabel}>
           {column?.label}
         </Text>
-        {entries.map(({ label, text }, seriesIndex) => (
-          <View key={seriesIndex} style={styles.entry}>
-            <View style={styles.seriesLabel}>
-              <View
-                style={[styles.swatch, { backgroundColor: colors[getSeriesAccent(seriesIndex)] }]}
-              />
-              <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
-                {label}
-              </Text>
+        <View style={styles.entries}>
+          {entries.map(({ label, text }, seriesIndex) => (
+            <View key={seriesIndex} style={styles.entry}>
+              <View style={styles.seriesLabel}>
+                <View
+                  style={[styles.swatch, { backgroundColor: colors[getSeriesAccent(seriesIndex)] }]}
+                />
+                <Text variant="caption" color="textSecondary" style={styles.shrinkable}>
+                  {label}
+                </Text>
+              </View>
+              <Amount variant="label">{text}</Amount>
             </View>
-            <Amount variant="label">{text}</Amount>
-          </View>
-        ))}
+          ))}
+        </View>
       </View>
     </>
   );
@@ -174,6 +176,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   columnLabel: { flexGrow: 1, flexShrink: 1 },
+  entries: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
   entry: { maxWidth: '100%' },
   seriesLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinkable: { flexShrink: 1 },
