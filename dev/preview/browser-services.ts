@@ -74,6 +74,7 @@ export function createBrowserServices(options: PreviewOptions): Services {
       },
     },
     haptics: { playSelection: skipHaptics, playImpact: skipHaptics, playSuccess: skipHaptics },
+    appearance: { setTheme: () => undefined },
     uncaughtErrors,
     DatePicker: BrowserDatePicker,
   };

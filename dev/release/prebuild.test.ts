@@ -51,6 +51,18 @@ describe('the Android project', () => {
     );
   });
 
+  test('leaves the back button to the app', () => {
+    expect(readGeneratedFile(MANIFEST_PATH)).toContain(
+      'android:enableOnBackInvokedCallback="false"',
+    );
+  });
+
+  test('reports the keyboard by resizing, which the keyboard events are measured from', () => {
+    expect(readGeneratedFile(MANIFEST_PATH)).toContain(
+      'android:windowSoftInputMode="adjustResize"',
+    );
+  });
+
   test('disables backup', () => {
     expect(readGeneratedFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });

@@ -57,6 +57,13 @@ describe('launch', () => {
     expect(screen.getByTestId('pin-paye')).toBeOnTheScreen();
   });
 
+  it("applies the stored theme to the system's dialogs", async () => {
+    const services = createFakeServices();
+    services.storage.seedValues({ 'preferences/theme': 'dark' });
+    await renderApp({ services });
+    expect(services.appearance.setTheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('checks for a pack when the connection returns', async () => {
     const { services } = await renderApp({ services: createFakeServices({ isOnline: false }) });
     expect(services.feed.requests).toEqual([]);

@@ -62,6 +62,8 @@ function LaunchGate({ initialNavigationState }: NavigationProps): ReactElement |
   const isStateReady = useLaunch();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const themePreference = useAppSelector(selectThemePreference);
+  const { appearance } = useServices();
+  useEffect(() => appearance.setTheme(themePreference), [appearance, themePreference]);
   if (!isStateReady || (!areFontsLoaded && fontError === null)) {
     return null;
   }

@@ -95,6 +95,7 @@ export function createFakeServices({
     share: { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) },
     browser: { openedUrls, openUrl: async (url: string) => void openedUrls.push(url) },
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
+    appearance: { setTheme: jest.fn() },
     uncaughtErrors: new FakeUncaughtErrors(),
     DatePicker: FakeDatePicker,
   };

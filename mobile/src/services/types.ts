@@ -35,6 +35,11 @@ export interface HapticsService {
   playSuccess(): void;
 }
 
+export interface AppearanceService {
+  /** Applies the theme to what the system draws for the app, such as the date dialog. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface UncaughtErrorService {
   /** Calls `listener` with each uncaught exception and unhandled rejection. A fatal error waits. */
   subscribe(listener: (error: unknown) => Promise<void>): Unsubscribe;
@@ -80,6 +85,7 @@ export interface Services {
   share: ShareService;
   browser: BrowserService;
   haptics: HapticsService;
+  appearance: AppearanceService;
   uncaughtErrors: UncaughtErrorService;
   /** Mounted while the user picks a date. */
   DatePicker: React.ComponentType<DatePickerProps>;

@@ -1,11 +1,9 @@
-import '../../../test-support/native-runtime';
-
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Platform, Share } from 'react-native';
+import { Appearance, AppState, Platform, Share } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { IosDatePicker } from './IosDatePicker';
@@ -57,6 +55,15 @@ test('text is shared as the message of the share sheet', async () => {
 test('a link opens in the in-app browser', async () => {
   await createPhoneServices().browser.openUrl('https://www.zra.org.zm');
   expect(openBrowserAsync).toHaveBeenCalledWith('https://www.zra.org.zm');
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the theme %s sets the native colour scheme to %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createPhoneServices().appearance.setTheme(theme);
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 describe('connectivity', () => {

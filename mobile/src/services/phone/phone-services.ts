@@ -3,7 +3,7 @@ import { addEventListener, configure, refresh } from '@react-native-community/ne
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Platform, Share } from 'react-native';
+import { Appearance, AppState, Platform, Share } from 'react-native';
 
 import { createRateSocket } from '../rate-socket';
 import type { AppConfiguration, HapticsService, NetworkService, Services } from '../types';
@@ -23,6 +23,9 @@ export function createPhoneServices(): Services {
     share: { shareText: async (message) => void (await Share.share({ message })) },
     browser: { openUrl: async (url) => void (await openBrowserAsync(url)) },
     haptics,
+    appearance: {
+      setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    },
     uncaughtErrors,
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   };
