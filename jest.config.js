@@ -40,7 +40,12 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns,
-    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFiles: [
+      '<rootDir>/test-support/native-runtime.ts',
+      'react-native-gesture-handler/jestSetup.js',
+    ],
+    // A real timer would update the app outside `act`, at a time that depends on the machine's load.
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   };
 }

@@ -58,8 +58,6 @@ function listViolations() {
   return [...listControlViolations(), ...listUnshrinkablePhrases()];
 }
 
-jest.useFakeTimers();
-
 test('the audit reports each kind of violation', () => {
   render(
     <View style={{ flexDirection: 'row' }}>

@@ -14,7 +14,6 @@ import { showToast } from './design-system';
 const FUEL_ROUTE = { name: 'Fuel' };
 const TANK_LABEL = /^Tank size/;
 
-jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => setKeyboardVisible(false));
 

@@ -23,8 +23,6 @@ function launchWithStoredPack(name, now) {
   return renderApp({ services, route: { name } });
 }
 
-jest.useFakeTimers();
-
 test('the sparse pack is activated at launch', async () => {
   await launchWithStoredPack('About');
   expect(screen.getByText(`Rate pack ${NEWER_VERSION}`)).toBeOnTheScreen();

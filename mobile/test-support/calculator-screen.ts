@@ -27,7 +27,7 @@ export function typeInto(label: string | RegExp, ...texts: string[]): void {
   texts.forEach((text) => fireEvent.changeText(getInput(label), text));
 }
 
-/** Runs the frames after which the breakdown follows the result card. Needs fake timers. */
+/** Runs the frames after which the breakdown follows the result card. */
 export function advanceFrames(): void {
   act(() => jest.advanceTimersByTime(FRAMES_DURATION_MS));
 }

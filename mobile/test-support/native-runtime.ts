@@ -1,4 +1,4 @@
-// Adjusts the mocks of the Jest presets. Import it before any module that uses `Animated`.
+// Adjusts the mocks of the Jest presets. It must run before any module loads `Animated`.
 import { Platform, ScrollView, TextInput } from 'react-native';
 
 /** Node has these and Hermes does not. */

@@ -1,5 +1,3 @@
-import './native-runtime';
-
 import type { InitialState } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 

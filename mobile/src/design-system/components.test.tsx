@@ -44,8 +44,6 @@ function SheetWithToasts({ isVisible }) {
 }
 
 beforeAll(() => loadAsync(FONT_SOURCES));
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test.each(['light', 'dark'])('the %s preference selects its theme', (preference) => {
   render(

@@ -21,9 +21,6 @@ function renderDeviceState(now: Date) {
   return { clock: services.clock, getToday: () => selectToday(store.getState()) };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('useDeviceState', () => {
   it('advances the date at midnight', () => {
     const { clock, getToday } = renderDeviceState(new Date(2097, 11, 31, 23, 59, 50));

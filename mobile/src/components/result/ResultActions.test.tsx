@@ -7,8 +7,6 @@ import {
   typeInto,
 } from '../../../test-support/calculator-screen';
 
-jest.useFakeTimers();
-
 const LABEL = 'Label (optional)';
 
 function listSavedResults({ storage }) {

@@ -10,8 +10,6 @@ import {
   typeInto,
 } from '../../../test-support/calculator-screen';
 
-jest.useFakeTimers();
-
 const GROSS_PAY = 'Gross monthly pay';
 
 describe('number fields', () => {

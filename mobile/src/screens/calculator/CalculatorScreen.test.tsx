@@ -14,8 +14,6 @@ import { SAMPLE_INPUTS } from '../../../test-support/sample-inputs';
 import { TOOLS } from '../../calculators/registry';
 import { THEMES } from '../../design-system';
 
-jest.useFakeTimers();
-
 describe('acceptance checks', () => {
   test('1: PAYE shows the top band and take-home pay on a fresh install, offline', async () => {
     await openCalculator('paye');

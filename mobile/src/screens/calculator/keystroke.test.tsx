@@ -26,8 +26,6 @@ function recordRenderedTexts(action) {
   return Text.type.mock.calls.map(([{ children }]) => children);
 }
 
-jest.useFakeTimers();
-
 afterEach(async () => {
   await setKeyboardVisible(false);
 });

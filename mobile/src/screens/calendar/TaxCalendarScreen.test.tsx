@@ -4,8 +4,6 @@ import { renderApp } from '../../../test-support/render-app';
 
 const CALENDAR_ROUTE = { name: 'TaxCalendar' };
 
-jest.useFakeTimers();
-
 test.each([
   ['Home', { name: 'Home' }],
   ['Learn', { name: 'Learn' }],

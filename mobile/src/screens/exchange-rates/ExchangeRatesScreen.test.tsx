@@ -8,8 +8,6 @@ import {
 } from '../../../test-support/exchange-rate-fixtures';
 import { renderApp } from '../../../test-support/render-app';
 
-jest.useFakeTimers();
-
 const route = { name: 'ExchangeRates' } as const;
 const ALL_CHART = /^US dollar in kwacha: from K16.0000 \(3 Jan 2006\)/;
 const YEAR_CHART = /^US dollar in kwacha: from K16.0000 \(8 Jan 2026\)/;

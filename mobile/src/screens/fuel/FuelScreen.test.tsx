@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test-support/render-app';
 
-jest.useFakeTimers();
-
 function renderFuel(fuelType: string) {
   return renderApp({ route: { name: 'Fuel', params: { fuelType } } });
 }

@@ -16,8 +16,6 @@ function pressButton(name) {
 
 afterEach(() => jest.restoreAllMocks());
 
-jest.useFakeTimers();
-
 test("the badge shows the pack's date", async () => {
   await renderApp();
   expect(screen.getByText('Rates as of 2027-01-01')).toBeOnTheScreen();

@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createServicesWithRates } from '../../../test-support/exchange-rate-fixtures';
 import { renderApp } from '../../../test-support/render-app';
 
-jest.useFakeTimers();
-
 it('shows dated figures from the pack while there is no cache', async () => {
   await renderApp({ services: createServicesWithRates({ isOnline: false }) });
   for (const name of [

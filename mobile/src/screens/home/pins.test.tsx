@@ -44,7 +44,6 @@ async function dragPin(fromIndex, toIndex) {
   });
 }
 
-jest.useFakeTimers();
 // The grid tracks its scroll view by native tag, which React Native's mock does not have.
 jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 

@@ -19,8 +19,6 @@ async function renderPackGuide(bodyMarkdown) {
   return app;
 }
 
-jest.useFakeTimers();
-
 test('a guide opens from Learn while offline, with its figures filled', async () => {
   await renderApp({ services: createFakeServices({ isOnline: false }), route: { name: 'Learn' } });
   fireEvent.press(screen.getByRole('button', { name: 'How VAT works' }));

@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test-support/fake-services';
 import { renderApp } from '../../../test-support/render-app';
 
-jest.useFakeTimers();
-
 function renderOffline() {
   return renderApp({
     services: createFakeServices({ isOnline: false }),

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { openCalculator, pressButton, typeInto } from '../../../test-support/calculator-screen';
 import { renderApp } from '../../../test-support/render-app';
 
-jest.useFakeTimers();
-
 const LOAN = { principal: '100000', annualRate: '28', monthCount: '60' };
 
 test('the schedule opens with the latest inputs, and a row reads as one sentence', async () => {

@@ -11,10 +11,7 @@ function throwFatalError(listener: () => Promise<void>) {
   return defaultHandler;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(() => {
-  jest.useRealTimers();
   ErrorUtils.setGlobalHandler(originalHandler);
 });
 
