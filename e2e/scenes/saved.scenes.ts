@@ -67,6 +67,11 @@ defineScenes('saved', {
   },
   list: ({ app }) => showList(app, STORAGE),
   'list-with-unreadable': ({ app }) => showList(app, { ...STORAGE, 'saved-results/corrupt': {} }),
+  async 'delete-unreadable'({ app, page }) {
+    await showList(app, { ...STORAGE, 'saved-results/corrupt': {} });
+    await page.getByRole('button', { name: 'Delete it' }).click();
+    await page.getByText('Delete the unreadable result?').waitFor();
+  },
   async deleted({ app, page }) {
     await showList(app, STORAGE);
     await app.touch.swipe(app.getByText('New job offer'), { x: -70 });

@@ -72,7 +72,10 @@ export const savingsGroupTool = defineTool({
           ],
           isOwing ? 'savings-group.owing' : 'savings-group.outputs.payout',
         ),
-        { lines: [createMoneyLine(profitLabel, profit.absoluteValue(), profitWorking)] },
+        {
+          title: createMessage('savings-group.profitTitle'),
+          lines: [createMoneyLine(profitLabel, profit.absoluteValue(), profitWorking)],
+        },
       ],
       notes: fundValue.lessThan(groupSavings) ? [createWarningNote('savings-group.lossNote')] : [],
       nextTool: payout.greaterThan(0)

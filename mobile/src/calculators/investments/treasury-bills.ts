@@ -120,7 +120,9 @@ export const treasuryBillsTool = defineTool({
           'treasury-bills.outputs.netReturn',
           'securities.returnTitle',
         ),
-        ...(yieldLine ? [{ lines: [yieldLine] }] : []),
+        ...(yieldLine
+          ? [{ title: createMessage('treasury-bills.yieldTitle'), lines: [yieldLine] }]
+          : []),
       ],
       chart: yieldLine && createYieldChart(yieldRate, yieldLine.amount.value, rates),
       notes: createMinimumBidNotes(faceValue, rates),

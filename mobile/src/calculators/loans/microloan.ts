@@ -72,7 +72,7 @@ export const microloanTool = defineTool({
       sections: [
         createSummedSection(repaymentLines, 'microloan.outputs.totalRepayment'),
         ...(upfrontFee.isZero() ? [] : [createSummedSection(costLines, 'loan.totalCost')]),
-        { lines: [rateLine] },
+        { title: createMessage('microloan.rateTitle'), lines: [rateLine] },
       ],
     };
   },

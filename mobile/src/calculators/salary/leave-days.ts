@@ -1,6 +1,7 @@
 import { clampToZero } from '../../formatting/decimal';
 import { createWorkedLine } from '../common/worked-amount';
 import { defineMoneyField, defineNumberField } from '../engine/fields';
+import { createMessage } from '../engine/message';
 import { asDays, asMoney, asMonths } from '../engine/quantity';
 import type { BreakdownSection, Note } from '../engine/result';
 import {
@@ -66,7 +67,10 @@ export const leaveDaysTool = defineTool({
     ];
     const notes: Note[] = [];
     if (isProvided('fullPay')) {
-      sections.push({ lines: [createWorkedLine('leave-days.outputs.leavePay', leavePay)] });
+      sections.push({
+        title: createMessage('leave-days.worthTitle'),
+        lines: [createWorkedLine('leave-days.outputs.leavePay', leavePay)],
+      });
       notes.push(createInfoNote('leave-days.taxed'));
     }
     if (remainingDays.lessThan(0)) {

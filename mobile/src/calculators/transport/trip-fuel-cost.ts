@@ -97,7 +97,9 @@ export const tripFuelCostTool = defineTool({
           'trip-fuel-cost.outputs.totalCost',
           'trip-fuel-cost.costTitle',
         ),
-        ...(isShared ? [{ lines: [perPersonLine] }] : []),
+        ...(isShared
+          ? [{ title: createMessage('trip-fuel-cost.sharingTitle'), lines: [perPersonLine] }]
+          : []),
       ],
       notes:
         tollCount === 0
