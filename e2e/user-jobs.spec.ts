@@ -53,9 +53,12 @@ test('a household member sees what a token buys', async ({ page }) => {
 
 test('an importer prices a car in dollars', async ({ app, page }) => {
   await openFromCategory(page, 'Transport', 'Vehicle import duty');
-  await page.getByRole('button', { name: /^Currency of the price/ }).tap();
+  const currencyButton = page.getByRole('button', { name: /^Currency of the price/ });
+  await currencyButton.tap();
   await page.getByRole('radio', { name: 'US dollar (USD)' }).tap();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  // The sheet returns the focus when it has faded out, which would interrupt the typing.
+  await expect(page.getByRole('radio', { name: 'US dollar (USD)' })).toBeHidden();
+  await expect(currencyButton).toBeFocused();
   await expect(page.getByText('USD', { exact: true })).toBeVisible();
   await expect(app.getByText(/^Bank of Zambia: 1 USD/)).toBeVisible();
   await typeValues(page, 'Price with shipping (CIF)', ['3500', '', '1500', '9']);
