@@ -1,9 +1,11 @@
-import { type Decimal, sumDecimals } from '../../formatting/decimal';
+import { Decimal, sumDecimals } from '../../formatting/decimal';
 import type { ToolTextKey } from '../../i18n';
 import { MAXIMUM_MONEY } from './fields';
 import { createMessage, type Message } from './message';
 import { asKwacha, asMoney, asRate, type Quantity } from './quantity';
 import type { BreakdownLine, BreakdownSection, LabelledQuantity, NextTool, Note } from './result';
+
+const MAXIMUM_INPUT_AMOUNT = new Decimal(MAXIMUM_MONEY);
 
 /** A message, or the key of one that has no values. */
 type MessageSource = Message | ToolTextKey;
@@ -107,7 +109,7 @@ export function createNextTool(
   for (const [key, value] of Object.entries(inputs)) {
     if (typeof value !== 'object') {
       rawInputs[key] = typeof value === 'number' ? String(value) : value;
-    } else if (value.isNegative() || value.greaterThan(MAXIMUM_MONEY)) {
+    } else if (value.isNegative() || value.greaterThan(MAXIMUM_INPUT_AMOUNT)) {
       return undefined;
     } else {
       rawInputs[key] = value.toFixed();

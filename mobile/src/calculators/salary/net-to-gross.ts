@@ -77,10 +77,11 @@ export const netToGrossTool = defineTool({
     // Only the final payslip may cite the NAPSA ceiling.
     const grossPay = findLowestGrossPay(netPay, createCalculator(rates.withoutRecording()));
     const payslip = createCalculator(rates)(grossPay);
+    const pay = { otherDeductions: ZERO, takeHomePay: payslip.takeHomePay };
     return {
       outputs: { grossPay: asMoney(grossPay), ...getDeductionOutputs(payslip) },
-      shares: createPayShares(payslip),
-      sections: [createTakeHomeSection(payslip), createPayeSection(payslip)],
+      shares: createPayShares(payslip, pay),
+      sections: [createTakeHomeSection(payslip, pay), createPayeSection(payslip)],
       notes: includeContributions ? [createInfoNote('payslip.noAllowances')] : [],
       nextTool: createNextTool('employer-cost', 'net-to-gross.nextTool', { grossPay }),
     };

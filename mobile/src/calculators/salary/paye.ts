@@ -81,10 +81,10 @@ export const payeTool = defineTool({
     const isBasicAssumed = includeContributions && !isProvided('basicPay');
     return {
       outputs: { takeHomePay: asMoney(takeHomePay), ...getDeductionOutputs(payslip) },
-      shares: createPayShares(payslip, otherDeductions),
+      shares: createPayShares(payslip, { otherDeductions, takeHomePay }),
       sections: [
         createPayeSection(payslip),
-        createTakeHomeSection(payslip, otherDeductions),
+        createTakeHomeSection(payslip, { otherDeductions, takeHomePay }),
         createOverviewSection(payslip, takeHomePay),
       ],
       notes: isBasicAssumed ? [createInfoNote('payslip.basicAssumed')] : [],

@@ -1,4 +1,4 @@
-import { type Decimal, ZERO } from '../../formatting/decimal';
+import type { Decimal } from '../../formatting/decimal';
 import type { ToolTextKey } from '../../i18n';
 import { createBandLines } from '../common/bands';
 import {
@@ -18,6 +18,12 @@ import {
   omitZeroLine,
 } from '../engine/result-builders';
 import type { Contribution, Payslip } from './payslip';
+
+/** `takeHomePay` is the payslip's, less `otherDeductions`. */
+interface NetPay {
+  otherDeductions: Decimal;
+  takeHomePay: Decimal;
+}
 
 export function toWorkedAmount({ base, rate, amount }: Contribution): WorkedAmount {
   return { amount, working: describeRateOnBase(base, rate) };
@@ -50,7 +56,10 @@ export function createPayeSection({ paye }: Payslip): BreakdownSection {
 }
 
 /** Returns the section that leads from gross pay to take-home pay. */
-export function createTakeHomeSection(payslip: Payslip, otherDeductions = ZERO): BreakdownSection {
+export function createTakeHomeSection(
+  payslip: Payslip,
+  { otherDeductions, takeHomePay }: NetPay,
+): BreakdownSection {
   return {
     title: createMessage('payslip.takeHomeTitle'),
     lines: [
@@ -60,16 +69,16 @@ export function createTakeHomeSection(payslip: Payslip, otherDeductions = ZERO):
       ...createContributionDeduction('terms.nhima', payslip.nhima),
       ...omitZeroLine(createDeductionLine('payslip.otherDeductions', otherDeductions)),
     ],
-    total: createMoneyLine('payslip.takeHomePay', payslip.takeHomePay.minus(otherDeductions)),
+    total: createMoneyLine('payslip.takeHomePay', takeHomePay),
   };
 }
 
 export function createPayShares(
   payslip: Payslip,
-  otherDeductions = ZERO,
+  { otherDeductions, takeHomePay }: NetPay,
 ): CalculationResult['shares'] {
   return [
-    { label: createMessage('terms.you'), value: payslip.takeHomePay.minus(otherDeductions) },
+    { label: createMessage('terms.you'), value: takeHomePay },
     { label: createMessage('terms.paye'), value: payslip.paye.tax },
     { label: createMessage('terms.napsa'), value: payslip.napsa.amount },
     { label: createMessage('terms.nhima'), value: payslip.nhima.amount },
