@@ -103,6 +103,9 @@ test('7. Save and delete', async ({ app, page }) => {
   await getButton(page, 'Save').tap();
   await getTextbox(page, 'Label (optional)').fill('March payslip');
   await getButton(page, 'Save result').tap();
+  // The sheet takes every touch until it has faded out.
+  await expect(getTextbox(page, 'Label (optional)')).toBeHidden();
+  await expect(app.getByText('Result saved')).toBeVisible();
   await getButton(page, 'Back').tap();
   await app.openTab('Saved');
   const row = getButton(page, /^March payslip/);
