@@ -1,13 +1,13 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
-import { type TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getFieldAffixes } from '../../calculators/engine/field-values';
 import type { NumericField } from '../../calculators/engine/fields';
 import { TextField } from '../../design-system';
 import type { FormFieldProps } from './form-values';
-import { editDraft, getDraftValue, type NumberDraft } from './number-draft';
 import type { FieldFocus } from './use-field-focus';
+import { useNumberDraft } from './use-number-draft';
 
 interface NumberInputProps extends FormFieldProps<NumericField> {
   focus: FieldFocus;
@@ -34,21 +34,18 @@ export const NumberInput = memo(function NumberInput({
 }: NumberInputProps) {
   const { key } = field;
   const { value, onChange, onBlur } = useController({ name: key, control }).field;
-  const containerRef = useRef<View>(null);
-  const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = useState<NumberDraft | null>(null);
-  useEffect(() => focus.registerField(key, { containerRef, inputRef }), [focus, key]);
-
-  const rawText = value === null ? '' : String(value);
+  const rawText = value === null ? undefined : String(value);
   const showsDefault = value === null && !field.hasPlaceholderDefault;
-  const formattedText = showsDefault || rawText.trim() !== '' ? valueText : undefined;
-  // A preset can replace the value under a draft.
-  const currentDraft: NumberDraft =
-    draft && getDraftValue(draft) === value
-      ? draft
-      : { text: formattedText ?? rawText, hasAppGrouping: formattedText !== undefined };
-
-  const isBlank = currentDraft.text === '';
+  const formattedText = showsDefault || rawText?.trim() ? valueText : undefined;
+  const { containerRef, inputRef, inputProps } = useNumberDraft({
+    fieldKey: key,
+    focus,
+    rawText,
+    formattedText,
+    onChange,
+    onBlur,
+  });
+  const isBlank = inputProps.value === '';
 
   return (
     <View ref={containerRef} onLayout={focus.revealFocusedField} style={{ width }}>
@@ -59,24 +56,13 @@ export const NumberInput = memo(function NumberInput({
         error={error}
         width={width}
         {...(currency === undefined ? getFieldAffixes(field) : { prefix: currency })}
-        value={currentDraft.text}
+        {...inputProps}
         placeholder={isBlank ? (valueText ?? placeholder) : undefined}
         variant={isBlank && valueText === undefined ? 'text' : 'amount'}
         inputMode={field.type === 'int' ? 'numeric' : 'decimal'}
         autoComplete="off"
         autoCorrect={false}
         selectTextOnFocus={showsDefault && valueText !== undefined}
-        onChangeText={(text) => {
-          const nextDraft = editDraft(currentDraft, text);
-          setDraft(nextDraft);
-          onChange(getDraftValue(nextDraft));
-        }}
-        onFocus={() => focus.handleFocus(key)}
-        onBlur={() => {
-          setDraft(null);
-          onBlur();
-          focus.handleBlur(key);
-        }}
       />
     </View>
   );

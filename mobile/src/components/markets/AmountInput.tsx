@@ -1,23 +1,15 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type StyleProp, type TextInput, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { TextField } from '../../design-system';
 import type { TextFieldProps } from '../../design-system/TextField';
-import { editDraft, getDraftValue, type NumberDraft } from '../fields/number-draft';
-import type { FieldFocus } from '../fields/use-field-focus';
+import { type NumberDraftOptions, useNumberDraft } from '../fields/use-number-draft';
 
-interface AmountInputProps extends Pick<
-  TextFieldProps,
-  'label' | 'error' | 'prefix' | 'suffix' | 'width'
-> {
-  fieldKey: string;
-  focus: FieldFocus;
-  /** The typed text, or undefined while the field shows a calculated value. */
-  rawText: string | undefined;
-  /** The grouped value, typed or calculated. */
-  formattedText: string | undefined;
+interface AmountInputProps
+  extends
+    Omit<NumberDraftOptions, 'onBlur'>,
+    Pick<TextFieldProps, 'label' | 'error' | 'prefix' | 'suffix' | 'width'> {
   isDisabled?: boolean;
-  onChange: (rawText: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,14 +24,13 @@ export function AmountInput({
   style,
   ...fieldProps
 }: AmountInputProps): ReactElement {
-  const containerRef = useRef<View>(null);
-  const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = useState<NumberDraft | null>(null);
-  useEffect(() => focus.registerField(fieldKey, { containerRef, inputRef }), [focus, fieldKey]);
-  const currentDraft: NumberDraft =
-    draft && getDraftValue(draft) === rawText
-      ? draft
-      : { text: formattedText ?? rawText ?? '', hasAppGrouping: formattedText !== undefined };
+  const { containerRef, inputRef, inputProps } = useNumberDraft({
+    fieldKey,
+    focus,
+    rawText,
+    formattedText,
+    onChange,
+  });
 
   return (
     <View ref={containerRef} onLayout={focus.revealFocusedField} style={style}>
@@ -51,17 +42,7 @@ export function AmountInput({
         selectTextOnFocus
         editable={!isDisabled}
         aria-disabled={isDisabled}
-        value={currentDraft.text}
-        onChangeText={(text) => {
-          const nextDraft = editDraft(currentDraft, text);
-          setDraft(nextDraft);
-          onChange(getDraftValue(nextDraft));
-        }}
-        onFocus={() => focus.handleFocus(fieldKey)}
-        onBlur={() => {
-          setDraft(null);
-          focus.handleBlur(fieldKey);
-        }}
+        {...inputProps}
       />
     </View>
   );
