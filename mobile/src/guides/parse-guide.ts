@@ -1,6 +1,6 @@
 import { lexer, type MarkedToken, type Token } from 'marked';
 
-import { formatMessage } from '../calculators/engine/message';
+import { presentNote } from '../calculators/engine/present-result';
 import { listUsedSources } from '../calculators/engine/sources';
 import type { Environment } from '../calculators/engine/tool';
 import { createUsageNotes } from '../calculators/engine/usage-notes';
@@ -123,10 +123,7 @@ export function parseGuide(
   }
   return {
     blocks,
-    notes: createUsageNotes(resolver.rates.usage).map(({ tone, message }) => ({
-      tone,
-      text: formatMessage(message),
-    })),
+    notes: createUsageNotes(resolver.rates.usage).map(presentNote),
     sources: listUsedSources(resolver.rates),
     unresolved: resolver.unresolved,
   };

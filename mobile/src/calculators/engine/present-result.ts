@@ -5,11 +5,12 @@ import { formatFieldDate, formatFieldNumberWithUnit } from './field-values';
 import type { Field, InputValue } from './fields';
 import { formatFigure, formatMessage, type Message } from './message';
 import { asMoney, formatQuantity, type Quantity } from './quantity';
-import type { BreakdownLine, CalculationResult, Chart } from './result';
+import type { BreakdownLine, CalculationResult, Chart, Note } from './result';
 import type {
   ChartView,
   LabelledText,
   LineView,
+  NoteView,
   PlottedValue,
   ResultSummary,
   ResultView,
@@ -91,6 +92,10 @@ function presentLine({ label, working, amount, bar }: BreakdownLine): LineView {
     : { label: workingText ?? '', isEquation: true, value, fraction };
 }
 
+export function presentNote({ tone, message }: Note): NoteView {
+  return { tone, text: formatMessage(message) };
+}
+
 function presentPlottedValue(quantity: Quantity): PlottedValue {
   return { value: quantity.value.toNumber(), text: formatQuantity(quantity) };
 }
@@ -154,7 +159,7 @@ export function presentResult(evaluation: SuccessfulEvaluation): ResultView {
       total: total && presentLine(total),
     })),
     chart: result.chart && presentChart(result.chart),
-    notes: result.notes.map(({ tone, message }) => ({ tone, text: formatMessage(message) })),
+    notes: result.notes.map(presentNote),
     sources: listUsedSources(evaluation.rates),
   };
 }

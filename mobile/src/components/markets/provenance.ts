@@ -1,4 +1,4 @@
-import { formatMessage } from '../../calculators/engine/message';
+import { presentNote } from '../../calculators/engine/present-result';
 import type { NoteView, SourceView } from '../../calculators/engine/result-view';
 import { listUsedSources } from '../../calculators/engine/sources';
 import { createUsageNotes } from '../../calculators/engine/usage-notes';
@@ -21,9 +21,6 @@ export function getProvenance(
   indicatorIds.forEach((indicatorId) => reader.getLatestIndicatorPoint(indicatorId));
   return {
     sources: listUsedSources(reader),
-    notes: createUsageNotes(reader.usage).map(({ tone, message }) => ({
-      tone,
-      text: formatMessage(message),
-    })),
+    notes: createUsageNotes(reader.usage).map(presentNote),
   };
 }
