@@ -19,6 +19,12 @@ export interface RateUsage {
   indicators: Map<IndicatorId, IndicatorPoint>;
 }
 
+/** A figure with its own date, which can be older than its revision's. */
+export interface DatedRate {
+  rate: Decimal;
+  date: string;
+}
+
 /** The pack has no figure in `table` for `date`. */
 export class MissingRateError extends Error {
   constructor(
@@ -77,9 +83,14 @@ export class RateReader {
     return listRevisions(this.getTable(id)).filter((revision) => revision.asOf <= this.date);
   }
 
-  /** Returns the raw row of a `values` table, for its `date` or `asOf`. */
+  /** Returns the raw row of a `values` table, for its `date` or `label`. */
   findRow(id: TableIdOfKind<'values'>, key: string): RateRow | undefined {
     return this.getRevision(id).rows.find((row) => row.key === key);
+  }
+
+  findDatedRate(id: TableIdOfKind<'values'>, key: string): DatedRate | undefined {
+    const rate = this.findScale(id, key)?.[0]?.figure;
+    return rate && { rate, date: this.findRow(id, key)?.asOf ?? this.getRevision(id).asOf };
   }
 
   /** Returns the scale of a key that a pack may lack. */

@@ -4,13 +4,13 @@ import type { RawInputs } from '../calculators/engine/fields';
 import type { ResultView } from '../calculators/engine/result-view';
 import {
   convertAmount,
-  type DatedRate,
   presentConversion,
   toConversionInputs,
 } from '../calculators/exchange/conversion';
 import type { Currency } from '../calculators/exchange/currencies';
+import { findReferenceExchangeRate } from '../calculators/exchange/reference-exchange-rate';
 import type { Decimal } from '../formatting/decimal';
-import { RateReader } from '../rate-pack/rate-reader';
+import { type DatedRate, RateReader } from '../rate-pack/rate-reader';
 import { selectToday } from './device-slice';
 import {
   getHistoryKey,
@@ -121,13 +121,13 @@ export const selectCachedExchangeRates = createSelector(
 /** Returns the dollar rate from the cache, or from the pack if the pack's is newer. */
 export const selectDollarRate = createSelector(
   [selectCachedExchangeRates, selectActivePack, selectToday],
-  ({ USD: cachedRate }, pack, today): DatedRate => {
+  (exchangeRates, pack, today): DatedRate => {
     const rates = new RateReader(pack, today);
-    const date =
-      rates.findRow('exchange-rates', 'USD')?.asOf ?? rates.getRevision('exchange-rates').asOf;
-    return cachedRate && cachedRate.date >= date
-      ? cachedRate
-      : { rate: rates.getFigure('exchange-rates', 'USD'), date };
+    const dollar = findReferenceExchangeRate('USD', { rates, exchangeRates });
+    if (!dollar) {
+      throw new Error(`Pack ${pack.version} has no USD rate on ${today}`);
+    }
+    return dollar;
   },
 );
 

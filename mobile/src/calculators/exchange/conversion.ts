@@ -3,7 +3,7 @@ import { formatDate } from '../../formatting/dates';
 import { type Decimal, roundMoney } from '../../formatting/decimal';
 import { formatMoney } from '../../formatting/numbers';
 import { translate, translateToolText } from '../../i18n';
-import { RateReader } from '../../rate-pack/rate-reader';
+import { type DatedRate, RateReader } from '../../rate-pack/rate-reader';
 import { defineMoneyField, type NumericField, type RawInputs } from '../engine/fields';
 import { parseRequiredDecimal } from '../engine/parse-required-decimal';
 import type { ResultView, SourceView } from '../engine/result-view';
@@ -27,12 +27,7 @@ export type ConversionInputs = {
   amount: string;
 };
 
-export interface DatedRate {
-  /** Kwacha per foreign unit. */
-  rate: Decimal;
-  date: string;
-}
-
+/** Its `rate` is in kwacha per foreign unit. */
 export interface Conversion extends DatedRate {
   currency: Currency;
   direction: ConversionDirection;

@@ -65,9 +65,12 @@ export function describeAuctionRate(
   tenor: string,
   rates: RateReader,
 ): Message | undefined {
-  const rate = rates.findScale(tableId, tenor)?.[0]?.figure;
-  const date = rates.findRow(tableId, tenor)?.asOf ?? rates.getRevision(tableId).asOf;
+  const auction = rates.findDatedRate(tableId, tenor);
   return (
-    rate && createMessage('securities.auctionHelp', { rate: asRate(rate), date: formatDate(date) })
+    auction &&
+    createMessage('securities.auctionHelp', {
+      rate: asRate(auction.rate),
+      date: formatDate(auction.date),
+    })
   );
 }

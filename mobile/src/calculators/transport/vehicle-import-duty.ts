@@ -19,9 +19,9 @@ import {
   omitZeroLine,
 } from '../engine/result-builders';
 import { defineTool } from '../engine/tool';
+import { findReferenceExchangeRate } from '../exchange/reference-exchange-rate';
 import { createExchangeRateNotes, createFixedDutyNotes } from './import-notes';
 import { calculateImportTaxes, type ImportTaxes } from './import-taxes';
-import { findReferenceExchangeRate } from './reference-exchange-rate';
 import { BODY_TYPES, hasFixedDuty, MAXIMUM_GROSS_WEIGHT } from './vehicle';
 
 const CHARGE_KEYS = ['customsDuty', 'exciseDuty', 'vat', 'carbonTax', 'surtax', 'fees'] as const;

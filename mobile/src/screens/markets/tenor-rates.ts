@@ -1,4 +1,3 @@
-import { Decimal } from '../../formatting/decimal';
 import { formatPercent } from '../../formatting/numbers';
 import type { RateReader } from '../../rate-pack/rate-reader';
 import { TABLE_CATALOG } from '../../rate-pack/table-catalog';
@@ -18,18 +17,17 @@ export function listTenorRates(
   rates: RateReader,
   tableId: 'treasury-bill-yields' | 'bond-coupons' | 'bond-yields',
 ): TenorRate[] {
-  const revision = rates.getRevision(tableId);
   return TABLE_CATALOG[tableId].keys.flatMap((tenor) => {
-    const row = rates.findRow(tableId, tenor);
-    if (!row) {
+    const auction = rates.findDatedRate(tableId, tenor);
+    if (!auction) {
       return [];
     }
     return {
       tenor,
-      label: row.label ?? tenor,
-      rate: formatPercent(new Decimal(row.rate).times(100), 2, 4),
-      value: row.rate,
-      asOf: row.asOf ?? revision.asOf,
+      label: rates.findRow(tableId, tenor)?.label ?? tenor,
+      rate: formatPercent(auction.rate.times(100), 2, 4),
+      value: auction.rate.toNumber(),
+      asOf: auction.date,
     };
   });
 }
